@@ -1,0 +1,13 @@
+export const MAX_JSON_BYTES = 1_000_000;
+export const MAX_PHOTO_BYTES = 10_000_000;
+export const MAX_SIGNATURE_LENGTH = 200_000;
+export const MAX_NOTE_LENGTH = 1_000;
+export const MAX_BARCODE_LENGTH = 1_000;
+export const MAX_STOPS_PER_JOB = 500;
+export const MAX_PAGE_SIZE = 200;
+export const MAX_INCIDENT_PHOTOS = 10;
+export const MAX_PROOFS_PER_STOP = 10;
+export const MAX_ODOMETER_KM = 9_999_999;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_USERNAME_LENGTH = 100;
