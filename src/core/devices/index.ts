@@ -1,0 +1,12 @@
+export type * from './camera.interface';
+export type * from './clock.interface';
+export type * from './devices.interface';
+export type * from './file-store.interface';
+export type * from './imaging.interface';
+export type * from './location.interface';
+export type * from './network.interface';
+export type * from './permissions.interface';
+export type * from './push-channel.interface';
+export type * from './route-map.interface';
+export type * from './signature-pad.interface';
+export type * from './storage.interface';

@@ -1,0 +1,13 @@
+/** The subset of AsyncStorage 3 that the app uses. `setMany` and `removeMany` are transactions. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** Both methods reject while an iPhone is locked. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+}
