@@ -4,6 +4,7 @@ export const MAX_SIGNATURE_LENGTH = 200_000;
 export const MAX_NOTE_LENGTH = 1_000;
 export const MAX_BARCODE_LENGTH = 1_000;
 export const MAX_STOPS_PER_JOB = 500;
+export const MAX_VEHICLES_PER_DRIVER = 200;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_INCIDENT_PHOTOS = 10;
 export const MAX_PROOFS_PER_STOP = 10;

@@ -26,6 +26,10 @@ export const PROBLEM_CATALOGUE = {
     status: 403,
     title: 'The password must be changed first',
   },
+  link_invalid: {
+    status: 403,
+    title: 'The signed link is invalid or has expired',
+  },
   not_found: { status: 404, title: 'The resource does not exist' },
   shift_already_open: {
     status: 409,
@@ -61,6 +65,10 @@ export const PROBLEM_CATALOGUE = {
     status: 409,
     title: 'The status cannot follow the current status',
   },
+  stop_removed: { status: 409, title: 'The stop was removed from its job' },
+  username_taken: { status: 409, title: 'The username is already in use' },
+  qr_code_taken: { status: 409, title: 'The qrCode is already in use' },
+  driver_erased: { status: 409, title: 'The driver has been erased' },
   payload_too_large: { status: 413, title: 'The request body is too large' },
   mileage_too_low: {
     status: 422,

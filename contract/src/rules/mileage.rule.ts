@@ -1,8 +1,12 @@
 export const MAX_MILEAGE_INCREASE_KM = 2_000;
 export const UNCONFIRMED_MILEAGE_INCREASE_KM = 1_000;
 
-export type MileageRefusal =
-  'mileage_below_start' | 'mileage_too_low' | 'mileage_too_high';
+export const MILEAGE_REFUSALS = [
+  'mileage_below_start',
+  'mileage_too_low',
+  'mileage_too_high',
+] as const;
+export type MileageRefusal = (typeof MILEAGE_REFUSALS)[number];
 
 export interface MileageEntry {
   km: number;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from './field.schema';
+import { createTextSchema, idSchema, timestampSchema } from './field.schema';
 
 /** One flag per `PushMessage` type. */
 export const notificationSettingsSchema = z.object({
@@ -28,3 +28,8 @@ export const deviceRequestSchema = z.object({
   unsentCount: z.int().min(0).max(1_000_000),
 });
 export type DeviceRequest = z.infer<typeof deviceRequestSchema>;
+
+export const deviceSchema = deviceRequestSchema
+  .omit({ pushToken: true })
+  .extend({ hasPushToken: z.boolean(), lastSyncedAt: timestampSchema });
+export type Device = z.infer<typeof deviceSchema>;
