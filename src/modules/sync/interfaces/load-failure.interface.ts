@@ -1,0 +1,2 @@
+export type LoadFailure =
+  'sessions_unreadable' | 'store_unreadable' | 'store_corrupt' | 'store_newer';

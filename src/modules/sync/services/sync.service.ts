@@ -1,0 +1,111 @@
+import type { DeviceRequest } from '@vanround/contract';
+import { z } from 'zod';
+import { postLogout } from '../../../core/auth/auth.repository';
+import type { SessionStore } from '../../../core/auth/session.store';
+import { createSingleFlight } from '../../../core/utils/async.util';
+import type { DriverOutboxItem } from '../interfaces/driver-write.interface';
+import type { SyncDependencies } from '../interfaces/sync-dependencies.interface';
+import { selectOutboxItems, selectUnsentCount } from '../store/outbox.slice';
+import { selectPushSettings } from '../store/push-settings.slice';
+import { snapshotCleared } from '../store/snapshot.slice';
+import { createOutboxService } from './outbox.service';
+import { createSnapshotService } from './snapshot.service';
+
+/** Coordinates one driver's outbox, snapshot, device report and final logout. */
+export function createSyncService(
+  dependencies: SyncDependencies,
+  sessions: SessionStore,
+  installId: string,
+) {
+  const { driverId, devices, http, store } = dependencies;
+  const snapshots = createSnapshotService(dependencies);
+  const outbox = createOutboxService(dependencies, handleDelivery);
+  const isSignedIn = () => sessions.getSignedInDriverId() === driverId;
+  let didLastRefreshFail = false;
+
+  function handleDelivery({ write, lane }: DriverOutboxItem): void {
+    const changesSnapshot =
+      write.kind !== 'photo' || write.body.ownerType === 'incident';
+    if (changesSnapshot) {
+      snapshots.invalidateRequestsInFlight();
+    }
+    const isLaneEmpty = !selectOutboxItems(store.getState()).some(
+      item => item.lane === lane,
+    );
+    if (isLaneEmpty) {
+      pollServer();
+    }
+  }
+
+  async function reportDevice(): Promise<void> {
+    // A report claims the install, which belongs to the driver who signed in last.
+    if (sessions.getState().latestDriverId !== driverId) {
+      return;
+    }
+    const { pushToken, notifications } = selectPushSettings(store.getState());
+    const body: DeviceRequest = {
+      installId,
+      details: devices.details,
+      pushToken: isSignedIn() ? pushToken : null,
+      notifications,
+      unsentCount: selectUnsentCount(store.getState()),
+    };
+    // The result is not needed, since every poll repeats the report.
+    await http.sendJson({
+      method: 'POST',
+      path: '/me/device',
+      body,
+      responseSchema: z.unknown(),
+    });
+  }
+
+  /** Revokes a signed-out driver's tokens once they have nothing left to send. */
+  const completeSignOut = createSingleFlight(async () => {
+    await reportDevice();
+    const tokens = sessions.getTokens(driverId);
+    if (!tokens || isSignedIn() || selectUnsentCount(store.getState()) > 0) {
+      return;
+    }
+    const result = await postLogout(http, tokens.refreshToken);
+    if (
+      result.kind === 'success' &&
+      sessions.getTokens(driverId)?.refreshToken === tokens.refreshToken
+    ) {
+      store.dispatch(snapshotCleared());
+      await sessions.removeTokens(driverId, 'signed_out');
+    }
+  });
+
+  /** Resolves with whether the server answered with its current data. */
+  async function refreshSnapshot(): Promise<boolean> {
+    const isRefreshed = await snapshots.refreshSnapshot();
+    if (isRefreshed && didLastRefreshFail) {
+      outbox.drainOutbox();
+    } else if (isRefreshed) {
+      outbox.resumeSending();
+    }
+    didLastRefreshFail = !isRefreshed;
+    return isRefreshed;
+  }
+
+  async function pollServer(): Promise<void> {
+    if (!isSignedIn()) {
+      await completeSignOut();
+    } else if (await refreshSnapshot()) {
+      await reportDevice();
+    }
+  }
+
+  return {
+    outbox,
+    refreshSnapshot,
+    reportDevice,
+    pollServer,
+    /** Sends everything without waiting for its backoff, and refreshes the snapshot. */
+    async syncNow(): Promise<void> {
+      await Promise.all([outbox.drainOutbox(), pollServer()]);
+    },
+  };
+}
+
+export type SyncService = ReturnType<typeof createSyncService>;

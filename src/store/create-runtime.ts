@@ -1,0 +1,123 @@
+import { createSessionStore } from '../core/auth/session.store';
+import type { HeadlessDevices } from '../core/devices';
+import { createHttpClient } from '../core/http/http-client';
+import { createChunkedStorage } from '../core/storage/chunked-storage';
+import { createInstallSettingsStore } from '../core/storage/install-settings.store';
+import { ignoreError } from '../core/utils/async.util';
+import { createAuthService } from '../modules/auth/services/auth.service';
+import { reachabilityObserved } from '../modules/sync/store/sync-status.slice';
+import { createAppPhaseStore } from './app-phase.store';
+import {
+  createDriverRegistry,
+  type OpenDriverContext,
+} from './driver-registry';
+
+// The release has no push vendor, so the open app polls.
+const POLL_INTERVAL_MS = 60_000;
+
+interface RuntimeOptions {
+  devices: HeadlessDevices;
+  serverUrl: string;
+}
+
+/** The app without its screens. It is idle until `enterForeground` or `drainOutboxes` is called. */
+export function createRuntime(options: RuntimeOptions) {
+  const devices = {
+    ...options.devices,
+    storage: createChunkedStorage(options.devices.storage),
+  };
+  const http = createHttpClient(options.serverUrl, devices);
+  const sessions = createSessionStore(devices.secrets);
+  const settings = createInstallSettingsStore(devices.storage);
+  const registry = createDriverRegistry({ devices, http, sessions, settings });
+  const phase = createAppPhaseStore({ devices, registry, sessions, settings });
+  let cancelPollTimer: (() => void) | undefined;
+  let isObserving = false;
+
+  async function runForEachDriver(
+    task: (context: OpenDriverContext) => unknown,
+  ): Promise<void> {
+    await phase.updatePhase();
+    await Promise.all(registry.getRunningContexts().map(task));
+  }
+
+  const syncAllDrivers = () => runForEachDriver(context => context.syncNow());
+
+  function schedulePoll(): void {
+    cancelPollTimer?.();
+    cancelPollTimer = devices.clock.startTimer(() => {
+      registry.getRunningContexts().forEach(context => context.pollServer());
+      schedulePoll();
+    }, POLL_INTERVAL_MS);
+  }
+
+  function observeSignInChanges(): void {
+    let signedInDriverId = sessions.getSignedInDriverId();
+    sessions.subscribe(() => {
+      const hasDriverChanged =
+        signedInDriverId !== sessions.getSignedInDriverId();
+      signedInDriverId = sessions.getSignedInDriverId();
+      return hasDriverChanged ? syncAllDrivers() : phase.updatePhase();
+    });
+  }
+
+  function observeConnectivity(): void {
+    let isInitialReport = true;
+    devices.connectivity.subscribe(isConnected => {
+      if (!isConnected) {
+        registry
+          .getRunningContexts()
+          .forEach(({ store }) => store.dispatch(reachabilityObserved(false)));
+      } else if (!isInitialReport) {
+        syncAllDrivers();
+      }
+      isInitialReport = false;
+    });
+  }
+
+  return {
+    auth: createAuthService(http, sessions),
+    settings,
+    phase: { getState: phase.getState, subscribe: phase.subscribe },
+
+    /** Loads the stores on the first call. Resolves when nothing more can be sent now. */
+    async enterForeground(): Promise<void> {
+      schedulePoll();
+      if (isObserving) {
+        devices.connectivity.refreshState();
+        sessions.saveSessions();
+        return syncAllDrivers();
+      }
+      isObserving = true;
+      await phase.updatePhase();
+      observeSignInChanges();
+      observeConnectivity();
+      await Promise.all(
+        registry.getRunningContexts().map(context => context.syncNow()),
+      );
+    },
+
+    async enterBackground(): Promise<void> {
+      cancelPollTimer?.();
+      // A value that fails to save stays buffered for the next flush.
+      await Promise.all(
+        registry
+          .getRunningContexts()
+          .map(({ store }) => store.flushState().catch(ignoreError)),
+      );
+    },
+
+    /** The whole job of a background task. */
+    drainOutboxes: () =>
+      runForEachDriver(context => context.outbox.drainOutbox()),
+
+    retryLoad: syncAllDrivers,
+
+    async bypassLoadFailure(): Promise<void> {
+      await phase.bypassLoadFailure();
+      await syncAllDrivers();
+    },
+  };
+}
+
+export type AppRuntime = ReturnType<typeof createRuntime>;
