@@ -1,8 +1,19 @@
+const {
+  getBundleConstants,
+  readSettings,
+} = require('./scripts/phone-settings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      exclude: filename => filename?.includes('node_modules'),
+      plugins: [['transform-define', getBundleConstants(readSettings())]],
+    },
   ],
 };
