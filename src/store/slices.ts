@@ -1,4 +1,6 @@
+import { incidentDraftSlice } from '../modules/incident/store/incident-draft.slice';
 import { draftPhotosSlice } from '../modules/photo/store/draft-photos.slice';
+import { shiftDraftsSlice } from '../modules/shift/store/shift-drafts.slice';
 import { outboxSlice } from '../modules/sync/store/outbox.slice';
 import { pushSettingsSlice } from '../modules/sync/store/push-settings.slice';
 import { snapshotSlice } from '../modules/sync/store/snapshot.slice';
@@ -8,7 +10,9 @@ import { syncStatusSlice } from '../modules/sync/store/sync-status.slice';
 /** redux-persist stores each under its own key. A change of shape needs a migration in `store-format.ts`. */
 export const PERSISTED_REDUCERS = {
   [draftPhotosSlice.name]: draftPhotosSlice.reducer,
+  [incidentDraftSlice.name]: incidentDraftSlice.reducer,
   [pushSettingsSlice.name]: pushSettingsSlice.reducer,
+  [shiftDraftsSlice.name]: shiftDraftsSlice.reducer,
   [snapshotSlice.name]: snapshotSlice.reducer,
   [syncHistorySlice.name]: syncHistorySlice.reducer,
 };

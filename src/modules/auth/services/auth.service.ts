@@ -72,3 +72,11 @@ export function createAuthService(http: HttpClient, sessions: SessionStore) {
 }
 
 export type AuthService = ReturnType<typeof createAuthService>;
+
+export function getAuthFailure(
+  outcome: AuthOutcome | undefined,
+): AuthFailure | undefined {
+  return outcome === 'signed_in' || outcome === 'password_change_required'
+    ? undefined
+    : outcome;
+}

@@ -48,6 +48,7 @@ export const snapshotSlice = createSlice({
     /** Throws before the first bootstrap. Navigation mounts no feature screen until then. */
     selectSnapshot: getSnapshotData,
     selectFleet: state => getSnapshotData(state).fleet,
+    selectDriver: state => getSnapshotData(state).driver,
   },
 });
 
@@ -57,4 +58,5 @@ export const {
   selectSnapshotEtag,
   selectSnapshot,
   selectFleet,
+  selectDriver,
 } = snapshotSlice.selectors;

@@ -25,6 +25,7 @@ export function mergeRecord(
       break;
     case 'incident':
       upsertById(snapshot.incidents, value);
+      upsertById(snapshot.knownDamage, value);
       break;
     case 'photo': {
       const incident = snapshot.incidents.find(

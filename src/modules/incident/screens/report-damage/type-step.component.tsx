@@ -1,0 +1,89 @@
+import { INCIDENT_TYPES } from '@vanround/contract';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Icon,
+  Plate,
+  Screen,
+  ScreenHeader,
+  WrapRow,
+} from '../../../../shared/components';
+import { useColors } from '../../../../shared/theme/theme';
+import { INCIDENT_ICONS } from '../../components/incident-icons.constant';
+import type { IncidentDraft } from '../../store/incident-draft.slice';
+import { reportDamageStyles as styles } from './report-damage.style';
+import type { ReportDamageViewModel } from './report-damage.view-model';
+
+// Above this font scale, the longest labels no longer fit half of a 360-point screen.
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+export function TypeStep({
+  viewModel,
+  vehicle,
+}: {
+  viewModel: ReportDamageViewModel;
+  vehicle: IncidentDraft['vehicle'];
+}) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isSingleColumn =
+    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  // The plate is stamped on each photo.
+  const canChangeVehicle = viewModel.photos.length === 0;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('incident.reportDamage')}
+          subtitle={t('incident.step', { number: 2 })}
+          onBack={viewModel.goBack}
+        />
+      }
+    >
+      <Card
+        onPress={
+          canChangeVehicle
+            ? () => viewModel.setStep({ name: 'vehicle' })
+            : undefined
+        }
+      >
+        <WrapRow>
+          <Plate plate={vehicle.plate} />
+          {canChangeVehicle && (
+            <AppText variant="strong" tone="brand">
+              {t('incident.changeVehicle')}
+            </AppText>
+          )}
+        </WrapRow>
+      </Card>
+      <AppText variant="title" role="heading">
+        {t('incident.chooseType')}
+      </AppText>
+      <View role="radiogroup" style={styles.typeGrid}>
+        {INCIDENT_TYPES.map(type => (
+          <Card
+            key={type}
+            isSelected={type === viewModel.draft?.type}
+            onPress={() => viewModel.chooseType(vehicle, type)}
+            style={[
+              styles.typeTile,
+              isSingleColumn && styles.fullWidthTypeTile,
+            ]}
+          >
+            <Icon
+              name={INCIDENT_ICONS[type]}
+              color={colors.brand.text}
+              size={42}
+            />
+            <AppText variant="strong" isCentered>
+              {t(`incident.type.${type}`)}
+            </AppText>
+          </Card>
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { useAuthService } from '../modules/auth/context/auth.context';
+import { IncidentListScreen } from '../modules/incident/screens/incident-list/incident-list.screen';
+import { IncidentStatusScreen } from '../modules/incident/screens/incident-status/incident-status.screen';
+import { ReportDamageScreen } from '../modules/incident/screens/report-damage/report-damage.screen';
+import { CheckInScreen } from '../modules/shift/screens/check-in/check-in.screen';
+import { CheckOutScreen } from '../modules/shift/screens/check-out/check-out.screen';
+import { FirstSyncScreen } from '../modules/sync/screens/first-sync/first-sync.screen';
+import { UploadsScreen } from '../modules/sync/screens/uploads/uploads.screen';
+import { selectHasSnapshot } from '../modules/sync/store/snapshot.slice';
+import type { StackRoutes } from '../shared/navigation/routes';
+import { TabsNavigator } from './tabs.navigator';
+import { ThemedNavigationContainer } from './themed-navigation-container.component';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function DriverNavigator() {
+  const { signOut } = useAuthService();
+  const hasSnapshot = useSelector(selectHasSnapshot);
+  if (!hasSnapshot) {
+    return <FirstSyncScreen onSignOut={signOut} />;
+  }
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsNavigator} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="CheckOut" component={CheckOutScreen} />
+        <Stack.Screen name="ReportDamage" component={ReportDamageScreen} />
+        <Stack.Screen name="IncidentStatus" component={IncidentStatusScreen} />
+        <Stack.Screen name="IncidentList" component={IncidentListScreen} />
+        <Stack.Screen name="Uploads" component={UploadsScreen} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,61 @@
+const TIME_OPTIONS = {
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+} as const;
+
+/**
+ * Each date formatter takes a timestamp and an optional IANA time zone, which defaults to the
+ * phone's. For a calendar date (YYYY-MM-DD), pass the time zone `UTC`.
+ */
+export function createFormatters(locale: string) {
+  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+    // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
+    const formatsByTimeZone = new Map<
+      string | undefined,
+      Intl.DateTimeFormat
+    >();
+    return (timestamp: string | number, timeZone?: string): string => {
+      const dateFormat =
+        formatsByTimeZone.get(timeZone) ??
+        new Intl.DateTimeFormat(locale, { ...options, timeZone });
+      formatsByTimeZone.set(timeZone, dateFormat);
+      return dateFormat.format(new Date(timestamp));
+    };
+  }
+
+  const formatTime = createDateFormatter(TIME_OPTIONS);
+  const formatDateTime = createDateFormatter({
+    day: 'numeric',
+    month: 'short',
+    ...TIME_OPTIONS,
+  });
+
+  return {
+    formatTime,
+    formatDateTime,
+    /** Omits the date if it is the phone's date at `nowMs`. */
+    formatRecentTime(timestamp: string, nowMs: number): string {
+      const isToday =
+        new Date(timestamp).toDateString() === new Date(nowMs).toDateString();
+      return isToday ? formatTime(timestamp) : formatDateTime(timestamp);
+    },
+    formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'long' }),
+    formatWeekdayAndDate: createDateFormatter({
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+    }),
+    formatFullDate: createDateFormatter({
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    formatMonthAndYear: createDateFormatter({
+      month: '2-digit',
+      year: 'numeric',
+    }),
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
