@@ -1,2 +1,2 @@
-/** The WebSocket endpoint that `startPushRelay` adds to the API server. */
+/** The WebSocket endpoint that the push relay adds to the API server. */
 export const PUSH_RELAY_PATH = '/dev/push';

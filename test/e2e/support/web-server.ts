@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build, preview, type Plugin } from 'vite';
+import { startApiServer } from '../../../dev/api-server';
+import { dropDatabase, ensureDatabase } from '../../../dev/database';
+import { FLEET_DETAILS } from '../../../dev/fleet/fleet-client';
+import { runService } from '../../../dev/run-service';
+import { createViteConfig } from '../../../dev/vite-config';
+import { createFleet, withDatabase } from '../../../server/src';
+import { CREATE_FLEET_PATH } from './test-fleet';
+
+function createFleetEndpoint(databaseUrl: string, serverUrl: string): Plugin {
+  return {
+    name: 'fleet-endpoint',
+    configurePreviewServer({ middlewares }) {
+      middlewares.use(CREATE_FLEET_PATH, (_request, response, next) => {
+        withDatabase(databaseUrl, database =>
+          createFleet(database, FLEET_DETAILS),
+        ).then(
+          access => response.end(JSON.stringify({ ...access, serverUrl })),
+          next,
+        );
+      });
+    },
+  };
+}
+
+// Vite would compress 8 MB of WebAssembly again for every test.
+const disableCompression: Plugin = {
+  name: 'disable-compression',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
+runService(async addCleanup => {
+  const databaseName = `vanround_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = await ensureDatabase(databaseName);
+  addCleanup(() => dropDatabase(databaseName));
+
+  const runDirectory = await mkdtemp(path.join(tmpdir(), 'vanround-e2e-'));
+  addCleanup(() => rm(runDirectory, { recursive: true }));
+
+  const mediaDirectory = path.join(runDirectory, 'media');
+  const api = await startApiServer({ databaseUrl, mediaDirectory, port: 0 });
+  addCleanup(api.close);
+
+  const config = createViteConfig('production', api.url);
+  config.build = { ...config.build, outDir: path.join(runDirectory, 'page') };
+  // CanvasKit's unused Node.js branch causes warnings.
+  await build({ ...config, logLevel: 'error' });
+  const pageServer = await preview({
+    ...config,
+    plugins: [disableCompression, createFleetEndpoint(databaseUrl, api.url)],
+    preview: { port: 0 },
+  });
+  addCleanup(() => pageServer.close());
+  process.stdout.write(`Listening on ${pageServer.resolvedUrls!.local[0]}\n`);
+});
