@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { timestampSchema } from '../schemas/field.schema';
-import { jobSchema } from '../schemas/job.schema';
 import { tipSchema } from '../schemas/tip.schema';
 import { vehicleSchema } from '../schemas/vehicle.schema';
 import { dispatchDriverSchema } from './driver.schema';
 import { dispatchIncidentSchema } from './incident.schema';
-import { dispatchStopSchema } from './job.schema';
+import { dispatchJobSchema, dispatchStopSchema } from './job.schema';
 import { pageSizeSchema } from './query.schema';
 import { dispatchShiftSchema } from './shift.schema';
 import { dispatchMileageReadingSchema } from './vehicle.schema';
@@ -20,7 +19,7 @@ function createEventSchema<
 >(types: Types, data: Data) {
   return z.object({
     id: eventIdSchema.describe(
-      'The cursor. Consecutive within a fleet, from 1',
+      'The cursor. It increases within a fleet, from 1',
     ),
     type: z.enum(types),
     timestamp: timestampSchema,
@@ -52,7 +51,7 @@ export const dispatchEventSchema = z.discriminatedUnion('type', [
       'job.completed',
       'job.cancelled',
     ],
-    jobSchema,
+    dispatchJobSchema,
   ),
   createEventSchema(
     [

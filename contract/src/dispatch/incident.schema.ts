@@ -5,7 +5,7 @@ import {
   INCIDENT_TYPES,
   incidentSchema,
 } from '../schemas/incident.schema';
-import { evidenceSchema } from './photo.schema';
+import { evidenceSchema, linkSchema } from './photo.schema';
 import { periodQuerySchema } from './query.schema';
 
 export const incidentQuerySchema = periodQuerySchema.extend({
@@ -18,8 +18,8 @@ export type IncidentQuery = z.infer<typeof incidentQuerySchema>;
 
 export const dispatchIncidentSchema = incidentSchema.extend({
   ...evidenceSchema.shape,
-  reportUrl: z
-    .url()
-    .describe('A signed link to the report page, which expires'),
+  reportUrl: linkSchema.describe(
+    'A signed link to the report page, which expires',
+  ),
 });
 export type DispatchIncident = z.infer<typeof dispatchIncidentSchema>;

@@ -11,11 +11,12 @@ import {
 import {
   FAIL_REASONS,
   JOB_STATUSES,
+  jobSchema,
   proofSummarySchema,
   stopChangeRequestSchema,
   stopSchema,
 } from '../schemas/job.schema';
-import { dispatchPhotoSchema } from './photo.schema';
+import { dispatchPhotoSchema, linkSchema } from './photo.schema';
 import { pageQuerySchema, periodQuerySchema } from './query.schema';
 
 const newStopSchema = z.strictObject({
@@ -66,13 +67,18 @@ export const jobQuerySchema = periodQuerySchema.extend({
 });
 export type JobQuery = z.infer<typeof jobQuerySchema>;
 
+export const dispatchJobSchema = jobSchema.extend({
+  startedAt: timestampSchema.nullable().describe("By the phone's clock"),
+  completedAt: timestampSchema.nullable().describe("By the phone's clock"),
+});
+export type DispatchJob = z.infer<typeof dispatchJobSchema>;
+
 export const dispatchProofSchema = proofSummarySchema.extend({
   stopId: idSchema,
   driverId: idSchema,
   photoId: idSchema.nullable(),
   photo: dispatchPhotoSchema.nullable().describe('Null until it is uploaded'),
-  signatureUrl: z
-    .url()
+  signatureUrl: linkSchema
     .nullable()
     .describe(
       'A signed link to the SVG, which is served with scripts disabled',

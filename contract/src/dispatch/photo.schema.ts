@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { idSchema } from '../schemas/field.schema';
 import { photoSchema } from '../schemas/photo.schema';
 
+export const linkSchema = z.string().meta({ format: 'uri' });
+
 export const dispatchPhotoSchema = photoSchema.extend({
-  url: z.url().describe('A signed link to the JPEG, which expires'),
+  url: linkSchema.describe('A signed link to the JPEG, which expires'),
 });
 export type DispatchPhoto = z.infer<typeof dispatchPhotoSchema>;
 

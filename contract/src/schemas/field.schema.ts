@@ -3,7 +3,10 @@ import { MAX_NOTE_LENGTH, MAX_ODOMETER_KM } from '../limits';
 
 export const idSchema = z.uuid().toLowerCase();
 
-const hasStorableYear = (value: string) => value >= '1900' && value < '9999';
+// Judged in UTC, so that an accepted timestamp is still valid once converted.
+const hasStorableYear = (value: string) =>
+  Date.parse(value) >= Date.UTC(1900, 0) &&
+  Date.parse(value) < Date.UTC(9999, 0);
 const YEAR_RANGE_MESSAGE = 'Year must be between 1900 and 9998';
 
 export const timestampSchema = z.iso

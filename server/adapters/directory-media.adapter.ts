@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
+import path from 'node:path';
+import type { MediaStorage } from '../src';
+
+/** Makes the directory's entries durable; an fsync of a file does not cover its name. */
+async function syncDirectory(directory: string) {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Stores media as files. Several processes may share `rootDirectory`. */
+export function createDirectoryMedia(rootDirectory: string): MediaStorage {
+  const root = path.resolve(rootDirectory);
+  const durableDirectories = new Set<string>();
+
+  function resolveKey(key: string): string {
+    const filePath = path.join(root, key);
+    if (!filePath.startsWith(root + path.sep)) {
+      throw new Error(`Media key "${key}" is outside the media directory`);
+    }
+    return filePath;
+  }
+
+  async function createDurableDirectory(directory: string) {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    for (let child = directory; child !== root; child = path.dirname(child)) {
+      await syncDirectory(path.dirname(child));
+    }
+    durableDirectories.add(directory);
+  }
+
+  return {
+    async write(key, content) {
+      const filePath = resolveKey(key);
+      const directory = path.dirname(filePath);
+      if (!durableDirectories.has(directory)) {
+        await createDurableDirectory(directory);
+      }
+      const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
+      try {
+        await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
+        await rename(temporaryPath, filePath);
+      } catch (error) {
+        // The cause may be that the directory was removed.
+        durableDirectories.delete(directory);
+        await rm(temporaryPath, { force: true });
+        throw error;
+      }
+      await syncDirectory(directory);
+    },
+
+    async read(key) {
+      try {
+        return (await open(resolveKey(key), 'r')).createReadStream();
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+          return null;
+        }
+        throw error;
+      }
+    },
+
+    async checkAvailability() {
+      await createDurableDirectory(root);
+      await access(root, constants.W_OK);
+    },
+  };
+}

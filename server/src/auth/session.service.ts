@@ -1,0 +1,71 @@
+import type { LoginResponse } from '@vanround/contract';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { getDriverRow } from '../driver/driver.repository';
+import type { DriverRow } from '../driver/driver.table';
+import { ProblemError } from '../shared/problem-error';
+import { toTimestamp } from '../shared/time.util';
+import { findValidSession, matchRefreshToken } from './session.repository';
+import { sessions } from './session.table';
+
+/** A burst of requests updates `lastUsedAt` once. */
+const LAST_USED_RESOLUTION_MS = 30_000;
+
+/** Reads the session on every request, so revoking or disabling applies at once. */
+export async function resumeSession(
+  context: Context,
+  sessionId: string | undefined,
+) {
+  const session = sessionId && (await findValidSession(context, sessionId));
+  if (!session) {
+    throw new ProblemError('unauthenticated');
+  }
+  if (session.driverStatus === 'disabled') {
+    throw new ProblemError('inactive');
+  }
+  const now = context.clock.now();
+  if (now - Date.parse(session.lastUsedAt) >= LAST_USED_RESOLUTION_MS) {
+    await context.db
+      .update(sessions)
+      .set({ lastUsedAt: toTimestamp(now) })
+      .where(eq(sessions.id, session.sessionId));
+  }
+  return session;
+}
+
+export async function createLoginResponse(
+  { accessTokens }: Context,
+  driver: DriverRow,
+  { sessionId, refreshToken }: { sessionId: string; refreshToken: string },
+): Promise<LoginResponse> {
+  return {
+    accessToken: await accessTokens.sign(sessionId),
+    refreshToken,
+    driver,
+    mustChangePassword: driver.mustChangePassword,
+  };
+}
+
+/** The refresh token does not rotate, so a lost response signs nobody out. */
+export async function refreshSession(context: Context, refreshToken: string) {
+  const [match] = await context.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(matchRefreshToken(refreshToken));
+  const { sessionId, fleetId, driverId } = await resumeSession(
+    context,
+    match?.id,
+  );
+  const driver = await getDriverRow({ ...context, fleetId }, driverId);
+  return createLoginResponse(context, driver, { sessionId, refreshToken });
+}
+
+export async function revokeSession(
+  { db, clock }: Context,
+  refreshToken: string,
+) {
+  await db
+    .update(sessions)
+    .set({ revokedAt: toTimestamp(clock.now()) })
+    .where(matchRefreshToken(refreshToken));
+}

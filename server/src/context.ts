@@ -1,0 +1,36 @@
+import type { Logger } from 'pino';
+import type { AccessTokens } from './auth/access-token';
+import type { LoginThrottle } from './auth/login-throttle';
+import type { Database, Executor } from './database/database';
+import type { EventListener } from './event/event-listener';
+import type { LinkSigner } from './media/link-signer';
+import type { MediaStorage } from './media/media-storage.interface';
+import type { PushSender } from './push/push-sender.interface';
+import type { Clock } from './shared/time.util';
+
+/** The dependencies of one running server. */
+export interface Context {
+  db: Executor;
+  runTransaction: Database['runTransaction'];
+  clock: Clock;
+  logger: Logger;
+  media: MediaStorage;
+  push: PushSender | undefined;
+  publicUrl: string;
+  links: LinkSigner;
+  accessTokens: AccessTokens;
+  loginThrottle: LoginThrottle;
+  eventListener: EventListener;
+  shutdownSignal: AbortSignal;
+}
+
+/** The context of a request that is authorised for one fleet. */
+export interface FleetScope extends Context {
+  fleetId: string;
+}
+
+/** The context of a request from a signed-in driver. */
+export interface DriverScope extends FleetScope {
+  driverId: string;
+  sessionId: string;
+}

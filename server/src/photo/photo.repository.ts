@@ -1,0 +1,68 @@
+import type { Photo, PhotoOwnerType } from '@vanround/contract';
+import type { DispatchPhoto } from '@vanround/contract/dispatch';
+import { and, eq, sql } from 'drizzle-orm';
+import type { FleetScope } from '../context';
+import type { Executor } from '../database/database';
+import { matchAny, matchId } from '../database/query.util';
+import { indexById } from '../shared/collection.util';
+import { requireFound } from '../shared/problem-error';
+import { photos, type PhotoRow } from './photo.table';
+
+export function toPhoto(row: PhotoRow): Photo {
+  return { ...row, uploadState: 'uploaded' };
+}
+
+export async function getPhotoRow(scope: FleetScope, id: string) {
+  const [photo] = await scope.db
+    .select()
+    .from(photos)
+    .where(matchId(photos, scope, id));
+  return requireFound(photo);
+}
+
+const prepareListPhotos = (db: Executor) =>
+  db
+    .select()
+    .from(photos)
+    .where(
+      and(
+        eq(photos.ownerType, sql.placeholder('ownerType')),
+        matchAny(photos.ownerId, sql.placeholder('ownerIds')),
+      ),
+    )
+    .prepare('list_photos');
+
+export function listPhotos(
+  db: Executor,
+  ownerType: PhotoOwnerType,
+  ownerIds: string[],
+): Promise<PhotoRow[]> {
+  return db.getPrepared(prepareListPhotos).execute({ ownerType, ownerIds });
+}
+
+/** Adds to each owner its uploaded `photos`, with signed links, in `photoIds` order. */
+export async function attachPhotos<
+  Owner extends { id: string; photoIds: string[] },
+>({ db, links }: FleetScope, ownerType: PhotoOwnerType, owners: Owner[]) {
+  const rowsById = indexById(
+    await listPhotos(
+      db,
+      ownerType,
+      owners.map(owner => owner.id),
+    ),
+  );
+  return owners.map(owner => {
+    const uploaded: DispatchPhoto[] = [];
+    // Recomputed, because a photo may have arrived since `owner` was read.
+    const pendingPhotoIds: string[] = [];
+    for (const photoId of owner.photoIds) {
+      const row = rowsById.get(photoId);
+      if (row?.ownerId === owner.id) {
+        uploaded.push({ ...toPhoto(row), url: links.sign('photo', row) });
+      } else {
+        pendingPhotoIds.push(photoId);
+      }
+    }
+    return { ...owner, photos: uploaded, pendingPhotoIds };
+  });
+}

@@ -1,0 +1,18 @@
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../database/column.util';
+import { driverRecordColumns } from '../driver/driver.table';
+
+export const tips = pgTable(
+  'tips',
+  {
+    ...driverRecordColumns,
+    title: text().notNull(),
+    body: text().notNull(),
+    sentAt: isoTimestamp().notNull(),
+    acknowledgedAt: isoTimestamp(),
+  },
+  table => [
+    index().on(table.fleetId, table.sentAt, table.id),
+    index().on(table.driverId, table.sentAt, table.id),
+  ],
+);

@@ -1,0 +1,116 @@
+import type { AssignedVehicle, Vehicle } from '@vanround/contract';
+import type { VehicleQuery } from '@vanround/contract/dispatch';
+import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import type { DriverScope, FleetScope } from '../context';
+import type { Executor } from '../database/database';
+import { listPage } from '../database/pagination';
+import { matchId, matchIds } from '../database/query.util';
+import { requireFound } from '../shared/problem-error';
+import { OPEN_END, shifts } from '../shift/shift.table';
+import { assignments, vehicles } from './vehicle.table';
+
+/** The drivers whose active shift holds the vehicle. A flagged shift holds none. */
+function selectHolderIds(db: Executor) {
+  const holders = db
+    .select({ driverId: shifts.driverId })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.vehicleId, vehicles.id),
+        eq(shifts.effectiveEndAt, OPEN_END),
+        isNull(shifts.reviewReason),
+      ),
+    );
+  return sql<string[]>`array${holders}`;
+}
+
+function selectStatus(db: Executor) {
+  return sql<Vehicle['status']>`case
+    when ${vehicles.isOutOfService} then 'out_of_service'
+    when cardinality(${selectHolderIds(db)}) > 0 then 'in_use'
+    else 'available' end`;
+}
+
+export async function loadVehicles(scope: FleetScope, ids: string[]) {
+  return scope.db
+    .select({
+      ...getTableColumns(vehicles),
+      status: selectStatus(scope.db),
+      holderIds: selectHolderIds(scope.db),
+    })
+    .from(vehicles)
+    .where(matchIds(vehicles, scope, ids))
+    .orderBy(vehicles.plate, vehicles.id);
+}
+
+export async function loadVehiclesForDriver(
+  scope: DriverScope,
+  ids: string[],
+): Promise<AssignedVehicle[]> {
+  const rows = await loadVehicles(scope, ids);
+  return rows.map(row => ({
+    ...row,
+    inUseByAnotherDriver: row.holderIds.some(id => id !== scope.driverId),
+  }));
+}
+
+export function listVehicles(scope: FleetScope, query: VehicleQuery) {
+  return listPage(scope, query, {
+    table: vehicles,
+    timeColumn: vehicles.createdAt,
+    filters: [query.status && eq(selectStatus(scope.db), query.status)],
+    load: loadVehicles,
+  });
+}
+
+export async function listAssignments({ db, driverId }: DriverScope) {
+  return db
+    .select()
+    .from(assignments)
+    .where(eq(assignments.driverId, driverId))
+    .orderBy(assignments.vehicleId);
+}
+
+function prepareLockVehicle(db: Executor) {
+  const assignment = db
+    .select()
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.vehicleId, vehicles.id),
+        eq(assignments.driverId, sql.placeholder('driverId')),
+      ),
+    );
+  return db
+    .select({
+      ...getTableColumns(vehicles),
+      isAssignedToCaller: exists(assignment).mapWith(Boolean),
+    })
+    .from(vehicles)
+    .where(
+      and(
+        eq(vehicles.id, sql.placeholder('id')),
+        eq(vehicles.fleetId, sql.placeholder('fleetId')),
+      ),
+    )
+    .for('no key update')
+    .prepare('lock_vehicle');
+}
+
+export async function lockVehicle(
+  { db, fleetId, driverId }: FleetScope & { driverId?: string },
+  id: string,
+) {
+  const [vehicle] = await db
+    .getPrepared(prepareLockVehicle)
+    .execute({ id, fleetId, driverId: driverId ?? null });
+  return requireFound(vehicle, `vehicle id ${id}`);
+}
+
+export async function assertVehicleExists(scope: FleetScope, id: string) {
+  const [vehicle] = await scope.db
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(matchId(vehicles, scope, id));
+  requireFound(vehicle, `vehicle id ${id}`);
+}

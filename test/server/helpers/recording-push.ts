@@ -1,0 +1,15 @@
+import type { PushDelivery, PushSender } from '../../../server/src';
+
+export interface RecordingPush extends PushSender {
+  deliveries: PushDelivery[];
+}
+
+export function createRecordingPush(): RecordingPush {
+  const deliveries: PushDelivery[] = [];
+  return {
+    deliveries,
+    async send(delivery) {
+      deliveries.push(delivery);
+    },
+  };
+}
