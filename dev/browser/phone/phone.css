@@ -26,23 +26,38 @@ textarea {
   outline: none;
 }
 
-/* StatusBar does nothing in a browser, so the bars take black or white from what is behind them. */
+/* StatusBar does nothing in a browser, so the bars invert what is behind them. */
 .system-bar {
   position: fixed;
   z-index: 100000;
-  width: 100%;
+  color: white;
   pointer-events: none;
-  backdrop-filter: grayscale(1) brightness(0.8) invert(1) contrast(100);
+  mix-blend-mode: difference;
+}
+
+body:has([data-torch]:not([aria-hidden='true'] *)) .status-bar {
+  mix-blend-mode: normal;
 }
 
 .status-bar {
-  top: 0;
-  clip-path: url('#status-bar-shape');
+  inset: 0 26px auto;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  font-size: 13px;
+  font-weight: 500;
+
+  &::before {
+    content: attr(data-time);
+    flex: 1;
+  }
 }
 
 .home-bar {
-  bottom: 0;
-  clip-path: url('#home-bar-shape');
+  inset: auto 35% 7px;
+  height: 4px;
+  border-radius: 2px;
+  background: #ccc;
 }
 
 .notification {
