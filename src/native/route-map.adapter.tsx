@@ -7,6 +7,8 @@ import type { RouteMapProps, RouteMarker } from '../core/devices';
 const MIN_SPAN_DEGREES = 0.01;
 const SPAN_PADDING_FACTOR = 1.5;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// Black on white is legible on both the light and the dark map.
+const MARKER_COLORS = { fill: 'white', label: 'black' };
 
 function getCoordinate({ lat, lng }: RouteMarker) {
   return { latitude: lat, longitude: lng };
@@ -95,7 +97,6 @@ export function RouteMap({ markers, lineColor, onMarkerPress }: RouteMapProps) {
   );
 }
 
-// Black on white is legible on both the light and the dark map.
 const styles = StyleSheet.create({
   marker: {
     width: 36,
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: 'white',
+    backgroundColor: MARKER_COLORS.fill,
   },
-  label: { color: 'black', fontSize: 14, fontWeight: '700' },
+  label: { color: MARKER_COLORS.label, fontSize: 14, fontWeight: '700' },
 });

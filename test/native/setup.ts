@@ -1,6 +1,7 @@
 // Replaces every library that has native code, so that the real adapters and screens run in Jest.
 import { beforeEach, jest } from '@jest/globals';
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { configure } from '@testing-library/react-native';
 import { resetPhone } from './fakes/phone';
 
 jest.mock('@shopify/react-native-skia', () => require('./fakes/skia'));
@@ -38,6 +39,9 @@ jest.mock(
 
 // As in Metro. The CommonJS build reads every export of react-native, including unmocked ones.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+
+// The default of one second is too short when a render has to transform modules first.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   resetPhone();

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export const PLATFORMS = ['android', 'ios'] as const;
 
@@ -68,5 +68,6 @@ export function isAndroid() {
 
 export function resetPhone() {
   setPlatform('ios');
+  AppState.currentState = 'active';
   Object.assign(phone, createPhoneState());
 }
