@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
+import { NotificationSettingsScreen } from '../modules/account/screens/notification-settings/notification-settings.screen';
+import { TipScreen } from '../modules/account/screens/tip/tip.screen';
 import { useAuthService } from '../modules/auth/context/auth.context';
 import { IncidentListScreen } from '../modules/incident/screens/incident-list/incident-list.screen';
 import { IncidentStatusScreen } from '../modules/incident/screens/incident-status/incident-status.screen';
@@ -31,6 +33,11 @@ export function DriverNavigator() {
         <Stack.Screen name="IncidentStatus" component={IncidentStatusScreen} />
         <Stack.Screen name="IncidentList" component={IncidentListScreen} />
         <Stack.Screen name="Uploads" component={UploadsScreen} />
+        <Stack.Screen name="Tip" component={TipScreen} />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -4,10 +4,17 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { usePushRegistration } from '../modules/account/hooks/use-push-registration.hook';
+import { AccountScreen } from '../modules/account/screens/account/account.screen';
+import { selectUnreadTipCount } from '../modules/account/store/account.selector';
 import { HomeScreen } from '../modules/home/screens/home/home.screen';
+import { JobListScreen } from '../modules/job/screens/job-list/job-list.screen';
+import { VehicleListScreen } from '../modules/vehicle/screens/vehicle-list/vehicle-list.screen';
 import { Icon, type IconName } from '../shared/components';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { TOUCH_SIZE, useColors } from '../shared/theme/theme';
+import { usePushLinks } from './use-push-links.hook';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -24,6 +31,11 @@ export function TabsNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadTipCount = useSelector(selectUnreadTipCount);
+  // The tabs stay mounted under every other screen for as long as the driver is signed in.
+  usePushRegistration();
+  usePushLinks();
+
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -44,6 +56,34 @@ export function TabsNavigator() {
         options={{
           title: t('home.title'),
           tabBarIcon: createIconRenderer('home', 'home-outline'),
+        }}
+      />
+      <Tabs.Screen
+        name="Jobs"
+        component={JobListScreen}
+        options={{
+          title: t('job.title'),
+          tabBarIcon: createIconRenderer('cube', 'cube-outline'),
+        }}
+      />
+      <Tabs.Screen
+        name="Vehicles"
+        component={VehicleListScreen}
+        options={{
+          title: t('vehicle.title'),
+          tabBarIcon: createIconRenderer('bus', 'bus-outline'),
+        }}
+      />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{
+          title: t('account.title'),
+          tabBarIcon: createIconRenderer('person', 'person-outline'),
+          ...(unreadTipCount > 0 && {
+            tabBarBadge: unreadTipCount,
+            tabBarAccessibilityLabel: `${t('account.title')}, ${t('account.tips.unreadCount', { count: unreadTipCount })}`,
+          }),
         }}
       />
     </Tabs.Navigator>

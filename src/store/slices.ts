@@ -1,4 +1,5 @@
 import { incidentDraftSlice } from '../modules/incident/store/incident-draft.slice';
+import { proofDraftsSlice } from '../modules/job/store/proof-drafts.slice';
 import { draftPhotosSlice } from '../modules/photo/store/draft-photos.slice';
 import { shiftDraftsSlice } from '../modules/shift/store/shift-drafts.slice';
 import { outboxSlice } from '../modules/sync/store/outbox.slice';
@@ -11,6 +12,7 @@ import { syncStatusSlice } from '../modules/sync/store/sync-status.slice';
 export const PERSISTED_REDUCERS = {
   [draftPhotosSlice.name]: draftPhotosSlice.reducer,
   [incidentDraftSlice.name]: incidentDraftSlice.reducer,
+  [proofDraftsSlice.name]: proofDraftsSlice.reducer,
   [pushSettingsSlice.name]: pushSettingsSlice.reducer,
   [shiftDraftsSlice.name]: shiftDraftsSlice.reducer,
   [snapshotSlice.name]: snapshotSlice.reducer,

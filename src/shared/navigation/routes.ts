@@ -6,6 +6,10 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Stop } from '@vanround/contract';
+
+/** Enough to record proof for a stop, even after dispatch has removed it. */
+export type StopReference = Pick<Stop, 'id' | 'jobId' | 'address'>;
 
 export type TabRoutes = {
   Home: undefined;
@@ -23,6 +27,15 @@ export type StackRoutes = {
   IncidentStatus: { incidentId: string };
   IncidentList: undefined;
   Uploads: undefined;
+  JobDetail: { jobId: string };
+  Stop: { stop: StopReference };
+  ProofPhoto: { stop: StopReference };
+  ProofSignature: { stop: StopReference };
+  ProofBarcode: { stop: StopReference };
+  VehicleDetail: { vehicleId: string };
+  UpdateMileage: { vehicleId: string };
+  Tip: { tipId: string };
+  NotificationSettings: undefined;
 };
 
 export type StackScreenProps<Route extends keyof StackRoutes> =

@@ -4,8 +4,10 @@ import { useSelector } from 'react-redux';
 import { AppText, Screen } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/context/language.context';
 import { useCurrentTime } from '../../../../shared/hooks/use-current-time.hook';
+import { TipsCard } from '../../../account/components/tips-card.component';
 import { RecentReportsCard } from '../../../incident/components/recent-reports-card.component';
 import { ReportDamageActions } from '../../../incident/components/report-damage-actions.component';
+import { TodayJobsCard } from '../../../job/components/today-jobs-card.component';
 import { ShiftCard } from '../../../shift/components/shift-card.component';
 import { useStaleCheckInCleanup } from '../../../shift/hooks/use-stale-check-in-cleanup.hook';
 import { ConflictNotices } from '../../../sync/components/conflict-notices.component';
@@ -52,6 +54,8 @@ export function HomeScreen() {
       <ConflictNotices />
       <ShiftCard />
       <ReportDamageActions />
+      <TodayJobsCard />
+      <TipsCard />
       <RecentReportsCard />
     </Screen>
   );

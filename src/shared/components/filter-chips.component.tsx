@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { createStylesHook, RADIUS, SPACING, TOUCH_SIZE } from '../theme/theme';
+import { AppText } from './app-text.component';
+import { Touchable } from './touchable.component';
+
+interface FilterChipsProps<Value extends string> {
+  label: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+}
+
+/** The chips wrap, so that none is hidden behind a swipe. */
+export function FilterChips<Value extends string>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: FilterChipsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            <AppText variant="label" style={isSelected && styles.selectedLabel}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  chip: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: TOUCH_SIZE.button,
+    minHeight: TOUCH_SIZE.minimum,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.card,
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedChip: {
+    borderColor: colors.brand.text,
+    backgroundColor: colors.brand.text,
+  },
+  selectedLabel: { color: colors.inverseText },
+}));
