@@ -9,6 +9,7 @@ import { usePushRegistration } from '../modules/account/hooks/use-push-registrat
 import { AccountScreen } from '../modules/account/screens/account/account.screen';
 import { selectUnreadTipCount } from '../modules/account/store/account.selector';
 import { HomeScreen } from '../modules/home/screens/home/home.screen';
+import { useOrphanedProofSubmission } from '../modules/job/hooks/use-orphaned-proof-submission.hook';
 import { JobListScreen } from '../modules/job/screens/job-list/job-list.screen';
 import { VehicleListScreen } from '../modules/vehicle/screens/vehicle-list/vehicle-list.screen';
 import { Icon, type IconName } from '../shared/components';
@@ -35,6 +36,7 @@ export function TabsNavigator() {
   // The tabs stay mounted under every other screen for as long as the driver is signed in.
   usePushRegistration();
   usePushLinks();
+  useOrphanedProofSubmission();
 
   return (
     <Tabs.Navigator

@@ -18,6 +18,17 @@ interface ProofDrafts {
 
 const initialState: ProofDrafts = { draftsByStopId: {} };
 
+function removeProofs(
+  draft: ProofDraft | undefined,
+  proofs: { id: string }[],
+): void {
+  if (draft) {
+    draft.inlineProofs = draft.inlineProofs.filter(
+      ({ id }) => !proofs.some(proof => proof.id === id),
+    );
+  }
+}
+
 export const proofDraftsSlice = createSlice({
   name: 'proofDrafts',
   initialState,
@@ -32,8 +43,8 @@ export const proofDraftsSlice = createSlice({
   extraReducers: builder =>
     builder.addCase(itemsStored, (state, { payload: items }) => {
       for (const { write } of items) {
-        if (write.kind === 'stopChange' && write.body.proofs?.length) {
-          delete state.draftsByStopId[write.stopId];
+        if (write.kind === 'stopChange' && write.body.proofs) {
+          removeProofs(state.draftsByStopId[write.stopId], write.body.proofs);
         }
       }
     }),

@@ -11,6 +11,7 @@ export const job = {
   stopCount_other: '{{count}} stops',
   progress_one: '{{finished}} of {{count}} stop done',
   progress_other: '{{finished}} of {{count}} stops done',
+  offline: 'No connection. Your work is saved and sent later.',
   period: { today: 'Today', upcoming: 'Upcoming', overdue: 'Overdue' },
   status: {
     assigned: 'Assigned',
@@ -46,7 +47,6 @@ export const job = {
     navigate: 'Navigate',
     navigateFailed: 'No maps app could be opened on this phone.',
     startJobFirst: 'Start the job before you record this stop.',
-    arrivalAdvice: 'Tap Arrived when you reach the address.',
     cancelled:
       'Dispatch cancelled this job. Anything you recorded still goes to dispatch.',
     goneTitle: 'This stop is no longer on your list',
@@ -54,7 +54,6 @@ export const job = {
       'Dispatch removed it or gave the job to another driver. Anything you recorded still goes to dispatch.',
     failTitle: 'Why did it fail?',
     failConfirm: 'Mark as failed',
-    time: 'Time',
     reason: 'Reason',
     saved: { delivered: 'Stop delivered', failed: 'Stop marked as failed' },
     status: {
@@ -85,15 +84,19 @@ export const job = {
       signature: 'Remove signature',
       barcode: 'Remove barcode',
     },
+    removeTitle: 'Remove this proof?',
+    removeConfirm: 'Remove',
     keep: 'Keep it',
     photoHint: 'Show the parcel and where you left it',
-    scanSubtitle: 'Point at the parcel’s label',
+    scanTitle: 'Scan the parcel',
+    scanSubtitle: 'Point at the barcode',
     refusal: {
       too_many_proofs:
         'This stop has all the proofs it can hold. Remove one to add another.',
       signature_too_short: 'Please sign in the box first',
       signature_too_large:
         'This signature has too many lines. Clear it and sign again.',
+      not_saved: 'The code could not be added',
       barcode_invalid: 'This code is empty or too long',
       barcode_repeated: 'This code is already added',
     },

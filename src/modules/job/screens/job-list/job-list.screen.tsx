@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Column,
-  FilterChips,
+  ChoiceChips,
   ListScreen,
   MessageView,
   RefreshButton,
@@ -33,7 +33,7 @@ export function JobListScreen() {
       refreshControl={refreshControl}
       ListHeaderComponent={
         hasJobs ? (
-          <FilterChips<StatusFilter>
+          <ChoiceChips<StatusFilter>
             label={t('job.list.filter')}
             options={[
               { value: 'all', label: t('job.list.all') },

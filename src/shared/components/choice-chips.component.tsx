@@ -3,20 +3,20 @@ import { createStylesHook, RADIUS, SPACING, TOUCH_SIZE } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Touchable } from './touchable.component';
 
-interface FilterChipsProps<Value extends string> {
+interface ChoiceChipsProps<Value extends string> {
   label: string;
   options: { value: Value; label: string }[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   onSelect(value: Value): void;
 }
 
 /** The chips wrap, so that none is hidden behind a swipe. */
-export function FilterChips<Value extends string>({
+export function ChoiceChips<Value extends string>({
   label,
   options,
   selectedValue,
   onSelect,
-}: FilterChipsProps<Value>) {
+}: ChoiceChipsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

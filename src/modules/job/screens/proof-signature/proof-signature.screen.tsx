@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  AppText,
+  Banner,
+  Button,
+  MAX_HEADER_FONT_SCALE,
+  ScreenHeader,
+  Sheet,
+} from '../../../../shared/components';
+import { useDevices } from '../../../../shared/context/devices.context';
+import type { StackScreenProps } from '../../../../shared/navigation/routes';
+import { useProofSignatureStyles } from './proof-signature.style';
+import { useProofSignatureViewModel } from './proof-signature.view-model';
+
+/** Not a `Screen`, because a scrolling parent would take over the pad's strokes. */
+export function ProofSignatureScreen({
+  route,
+}: StackScreenProps<'ProofSignature'>) {
+  const { stop } = route.params;
+  const { t } = useTranslation();
+  const { SignaturePad } = useDevices();
+  const insets = useSafeAreaInsets();
+  const styles = useProofSignatureStyles();
+  const viewModel = useProofSignatureViewModel(stop);
+
+  return (
+    <View style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <ScreenHeader
+        title={t('job.proof.kind.signature')}
+        subtitle={stop.address}
+        onBack={viewModel.goBack}
+      />
+      <View style={styles.content}>
+        <AppText variant="strong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {t('job.signature.prompt')}
+        </AppText>
+        <View style={styles.pad}>
+          <SignaturePad
+            key={viewModel.padKey}
+            onChange={viewModel.changeSignature}
+          />
+          {viewModel.refusal && (
+            <View style={styles.refusal}>
+              <Banner
+                tone="bad"
+                message={t(`job.proof.refusal.${viewModel.refusal}`)}
+              />
+            </View>
+          )}
+        </View>
+        <Button
+          variant="secondary"
+          icon="backspace-outline"
+          label={t('job.signature.clear')}
+          onPress={viewModel.clearSignature}
+        />
+        <Button
+          isMainAction
+          icon="checkmark"
+          label={t('job.signature.save')}
+          isBusy={viewModel.isSaving}
+          onPress={viewModel.saveSignature}
+        />
+      </View>
+      {viewModel.isLeaveSheetOpen && (
+        <Sheet
+          title={t('job.signature.leaveTitle')}
+          message={t('job.signature.leaveMessage')}
+          closeLabel={t('common.draft.stay')}
+          onClose={viewModel.closeLeaveSheet}
+        >
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('common.discard')}
+            onPress={viewModel.discardAndLeave}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
