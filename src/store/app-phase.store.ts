@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { SessionStatus, SessionStore } from '../core/auth/session.store';
 import type { HeadlessDevices } from '../core/devices';
 import type { InstallSettingsStore } from '../core/storage/install-settings.store';
@@ -44,9 +45,11 @@ export function createAppPhaseStore({
   let areSessionsLoaded = false;
 
   async function resolvePhase(): Promise<AppPhase> {
+    // Sign-in works without the settings. Opening a driver's context reports the failure.
+    await settings.loadSettings().catch(ignoreError);
     try {
       if (!areSessionsLoaded) {
-        await Promise.all([settings.loadSettings(), sessions.loadSessions()]);
+        await sessions.loadSessions();
         areSessionsLoaded = true;
       }
       const driverId = sessions.getSignedInDriverId();
@@ -81,7 +84,10 @@ export function createAppPhaseStore({
   /** Never rejects. It also retries a failed load. */
   function updatePhase(): Promise<void> {
     return runSerially(async () => {
-      setState(await resolvePhase());
+      const phase = await resolvePhase();
+      if (!shallowEqual(phase, getState())) {
+        setState(phase);
+      }
       await reconcileSignedOutDrivers();
     });
   }

@@ -33,6 +33,7 @@ export function createRuntime(options: RuntimeOptions) {
   const phase = createAppPhaseStore({ devices, registry, sessions, settings });
   let cancelPollTimer: (() => void) | undefined;
   let isObserving = false;
+  sessions.subscribe(phase.updatePhase);
 
   async function runForEachDriver(
     task: (context: OpenDriverContext) => unknown,
@@ -46,7 +47,7 @@ export function createRuntime(options: RuntimeOptions) {
   function schedulePoll(): void {
     cancelPollTimer?.();
     cancelPollTimer = devices.clock.startTimer(() => {
-      registry.getRunningContexts().forEach(context => context.pollServer());
+      runForEachDriver(context => context.pollServer());
       schedulePoll();
     }, POLL_INTERVAL_MS);
   }
@@ -54,10 +55,10 @@ export function createRuntime(options: RuntimeOptions) {
   function observeSignInChanges(): void {
     let signedInDriverId = sessions.getSignedInDriverId();
     sessions.subscribe(() => {
-      const hasDriverChanged =
-        signedInDriverId !== sessions.getSignedInDriverId();
-      signedInDriverId = sessions.getSignedInDriverId();
-      return hasDriverChanged ? syncAllDrivers() : phase.updatePhase();
+      if (signedInDriverId !== sessions.getSignedInDriverId()) {
+        signedInDriverId = sessions.getSignedInDriverId();
+        syncAllDrivers();
+      }
     });
   }
 
@@ -86,30 +87,27 @@ export function createRuntime(options: RuntimeOptions) {
       if (isObserving) {
         devices.connectivity.refreshState();
         sessions.saveSessions();
-        return syncAllDrivers();
+      } else {
+        isObserving = true;
+        await phase.updatePhase();
+        observeSignInChanges();
+        observeConnectivity();
       }
-      isObserving = true;
-      await phase.updatePhase();
-      observeSignInChanges();
-      observeConnectivity();
-      await Promise.all(
-        registry.getRunningContexts().map(context => context.syncNow()),
-      );
+      await syncAllDrivers();
     },
 
     async enterBackground(): Promise<void> {
       cancelPollTimer?.();
       // A value that fails to save stays buffered for the next flush.
-      await Promise.all(
-        registry
-          .getRunningContexts()
-          .map(({ store }) => store.flushState().catch(ignoreError)),
-      );
+      const flushes = registry
+        .getRunningContexts()
+        .map(({ store }) => store.flushState().catch(ignoreError));
+      await Promise.all([...flushes, sessions.saveSessions()]);
     },
 
     /** The whole job of a background task. */
     drainOutboxes: () =>
-      runForEachDriver(context => context.outbox.drainOutbox()),
+      runForEachDriver(context => context.syncInBackground()),
 
     retryLoad: syncAllDrivers,
 

@@ -4,7 +4,10 @@ import type { HeadlessDevices } from '../core/devices';
 import type { HttpClient } from '../core/http/http-client';
 import type { InstallSettingsStore } from '../core/storage/install-settings.store';
 import { ignoreError } from '../core/utils/async.util';
-import { deleteOrphanedPhotos } from '../modules/photo/services/orphaned-photo.service';
+import {
+  deleteOrphanedPhotos,
+  removeDraftPhotosWithoutFile,
+} from '../modules/photo/services/orphaned-photo.service';
 import { createSyncService } from '../modules/sync/services/sync.service';
 import { openDriverStore } from './open-driver-store';
 
@@ -19,6 +22,7 @@ async function openDriverContext(
   { devices, http, sessions, settings }: RegistryOptions,
   driverId: string,
 ) {
+  await settings.loadSettings();
   const store = await openDriverStore(devices.storage, driverId);
   const dependencies = {
     driverId,
@@ -33,6 +37,7 @@ async function openDriverContext(
     ...createSyncService(dependencies, sessions, settings.getState().installId),
   };
   // The next start repeats a failed clean-up.
+  await removeDraftPhotosWithoutFile(context).catch(ignoreError);
   deleteOrphanedPhotos(context).catch(ignoreError);
   return context;
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../devices';
 import {
+  findLeastAttemptedItem,
   findUnblockedItems,
   getBackoffMs,
   getRemainingDelayMs,
@@ -14,12 +15,19 @@ import {
 } from './outbox.interface';
 import { sendWithWatchdog } from './send-with-watchdog';
 
-// Without a lane-wide pause, an outage would cost one request per queued item in every round.
-const TOLERATED_LANE_FAILURES = 2;
+// A lane pauses after each round of failures. Otherwise an outage would cost one request per item.
+const FAILURES_PER_ROUND = 3;
+
+interface Attempt {
+  completion: Promise<void>;
+  abortIfStalled(): void;
+  /** Set by `sendAllNow`: the attempt began on the previous link, so its failure earns no backoff. */
+  shouldRetryAtOnce: boolean;
+}
 
 interface LaneState {
   name: Lane;
-  currentAttempt: Promise<void> | null;
+  attempt: Attempt | null;
   consecutiveFailures: number;
   pausedUntilMs: number;
   cancelTimer?: () => void;
@@ -40,14 +48,14 @@ export function createOutboxEngine<Write, Receipt>({
   let isRunning = false;
   const lanes = LANES.map((name): LaneState => ({
     name,
-    currentAttempt: null,
+    attempt: null,
     consecutiveFailures: 0,
     pausedUntilMs: 0,
   }));
 
   function scheduleLane(lane: LaneState): void {
     lane.cancelTimer?.();
-    if (!isRunning || lane.currentAttempt) {
+    if (!isRunning || lane.attempt) {
       return;
     }
     const nowMs = clock.getTime();
@@ -56,9 +64,15 @@ export function createOutboxEngine<Write, Receipt>({
       Math.max(pauseMs, getRemainingDelayMs(item.nextAttemptAtMs, nowMs));
 
     const items = findUnblockedItems(queue.getItems(), lane.name);
-    const dueItem = items.find(item => getDelayMs(item) === 0);
-    if (dueItem) {
-      lane.currentAttempt = attemptItem(lane, dueItem);
+    const dueItems = items.filter(item => getDelayMs(item) === 0);
+    // In strict order, items that always fail would use up every round and starve the rest.
+    const isLastOfRound =
+      (lane.consecutiveFailures + 1) % FAILURES_PER_ROUND === 0;
+    const nextItem = isLastOfRound
+      ? findLeastAttemptedItem(dueItems)
+      : dueItems[0];
+    if (nextItem) {
+      startAttempt(lane, nextItem);
     } else if (items.length > 0) {
       lane.cancelTimer = clock.startTimer(
         () => scheduleLane(lane),
@@ -67,29 +81,29 @@ export function createOutboxEngine<Write, Receipt>({
     }
   }
 
-  async function attemptItem(
-    lane: LaneState,
-    item: OutboxItem<Write>,
-  ): Promise<void> {
+  function startAttempt(lane: LaneState, item: OutboxItem<Write>): void {
     const onProgress = (fraction: number) =>
       queue.setProgress(item.id, fraction);
+    if (item.status === 'held') {
+      queue.updateItems([item.id], { status: 'queued' });
+    }
     onProgress(0);
-    const result = await sendWithWatchdog({
-      item,
-      transport,
-      clock,
-      onProgress,
-    });
-    lane.currentAttempt = null;
-    queue.setProgress(item.id, null);
-    applyResult(lane, item, result);
+    const send = sendWithWatchdog({ item, transport, clock, onProgress });
+    lane.attempt = {
+      completion: send.result.then(result => finishAttempt(lane, item, result)),
+      abortIfStalled: send.abortIfStalled,
+      shouldRetryAtOnce: false,
+    };
   }
 
-  function applyResult(
+  function finishAttempt(
     lane: LaneState,
     item: OutboxItem<Write>,
     result: SendResult<Receipt>,
   ): void {
+    const shouldRetryAtOnce = lane.attempt?.shouldRetryAtOnce;
+    lane.attempt = null;
+    queue.setProgress(item.id, null);
     if (result.outcome === 'delivered') {
       queue.completeItem(item, result.receipt);
       resumeLanes();
@@ -98,6 +112,8 @@ export function createOutboxEngine<Write, Receipt>({
     const failure = { attempts: item.attempts + 1, lastError: result.error };
     if (result.outcome === 'park') {
       queue.updateItems([item.id], { ...failure, status: 'parked' });
+    } else if (shouldRetryAtOnce) {
+      queue.updateItems([item.id], failure);
     } else {
       queue.updateItems([item.id], {
         ...failure,
@@ -110,9 +126,9 @@ export function createOutboxEngine<Write, Receipt>({
 
   function countLaneFailure(lane: LaneState): void {
     lane.consecutiveFailures += 1;
-    const excessFailures = lane.consecutiveFailures - TOLERATED_LANE_FAILURES;
-    if (excessFailures > 0) {
-      lane.pausedUntilMs = clock.getTime() + getBackoffMs(excessFailures);
+    if (lane.consecutiveFailures % FAILURES_PER_ROUND === 0) {
+      const roundCount = lane.consecutiveFailures / FAILURES_PER_ROUND;
+      lane.pausedUntilMs = clock.getTime() + getBackoffMs(roundCount);
     }
   }
 
@@ -128,15 +144,21 @@ export function createOutboxEngine<Write, Receipt>({
   return {
     resumeLanes,
 
-    /** Starts the engine if it is stopped, and skips every backoff. */
+    /** Starts the engine if it is stopped, and skips every backoff. A hold still applies. */
     sendAllNow(): void {
       isRunning = true;
       const delayedIds = queue
         .getItems()
-        .filter(item => item.nextAttemptAtMs > 0)
+        .filter(item => item.status === 'queued' && item.nextAttemptAtMs > 0)
         .map(item => item.id);
       if (delayedIds.length > 0) {
         queue.updateItems(delayedIds, { nextAttemptAtMs: 0 });
+      }
+      for (const { attempt } of lanes) {
+        if (attempt) {
+          attempt.shouldRetryAtOnce = true;
+          attempt.abortIfStalled();
+        }
       }
       resumeLanes();
     },
@@ -147,10 +169,11 @@ export function createOutboxEngine<Write, Receipt>({
       lanes.forEach(lane => lane.cancelTimer?.());
     },
 
-    /** Resolves when nothing is in flight. Items may remain that are not due. */
-    async waitUntilIdle(): Promise<void> {
-      while (lanes.some(lane => lane.currentAttempt)) {
-        await Promise.all(lanes.map(lane => lane.currentAttempt));
+    /** Resolves when nothing is in flight in `laneNames`. Items may remain that are not due. */
+    async waitUntilIdle(laneNames: readonly Lane[] = LANES): Promise<void> {
+      const watchedLanes = lanes.filter(lane => laneNames.includes(lane.name));
+      while (watchedLanes.some(lane => lane.attempt)) {
+        await Promise.all(watchedLanes.map(lane => lane.attempt?.completion));
       }
     },
   };

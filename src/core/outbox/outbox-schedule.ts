@@ -13,7 +13,7 @@ export function getRemainingDelayMs(dueAtMs: number, nowMs: number): number {
   return delayMs > 0 && delayMs <= MAX_BACKOFF_MS ? delayMs : 0;
 }
 
-/** Returns the lane's queued items that depend on nothing in the outbox, in sending order. */
+/** Returns the lane's items that are not parked and depend on nothing in the outbox, in sending order. */
 export function findUnblockedItems<Write>(
   items: readonly OutboxItem<Write>[],
   lane: Lane,
@@ -23,10 +23,18 @@ export function findUnblockedItems<Write>(
     .filter(
       item =>
         item.lane === lane &&
-        item.status === 'queued' &&
+        item.status !== 'parked' &&
         !item.dependsOn.some(id => itemIds.has(id)),
     )
     .sort(compareSendingOrder);
+}
+
+/** Of several with equally few attempts, returns the first. */
+export function findLeastAttemptedItem<Write>(
+  items: readonly OutboxItem<Write>[],
+): OutboxItem<Write> | undefined {
+  const fewestAttempts = Math.min(...items.map(item => item.attempts));
+  return items.find(item => item.attempts === fewestAttempts);
 }
 
 export function compareSendingOrder(

@@ -11,7 +11,7 @@ export interface OutboxItem<Write = unknown> {
   sequence: number;
   /** Ids of the items that must leave the outbox before this one is sent. */
   dependsOn: string[];
-  /** A `held` item waits for its author's code to complete it; a `parked` item waits for the driver. */
+  /** A `held` item waits to be completed, until `nextAttemptAtMs` at most; a `parked` item waits for the driver. */
   status: 'queued' | 'held' | 'parked';
   attempts: number;
   lastError: string | null;

@@ -12,45 +12,60 @@ interface SendOptions<Write, Receipt> {
   onProgress(fraction: number): void;
 }
 
-/** Makes one attempt. It always resolves, even if `transport` throws or ignores the abort signal. */
+export interface WatchedSend<Receipt> {
+  /** Always resolves, even if the transport rejects or ignores the abort signal. */
+  result: Promise<SendResult<Receipt>>;
+  /** Applies the timeout by the wall clock, because Android freezes timers in the background. */
+  abortIfStalled(): void;
+}
+
+/** Makes one attempt, and aborts it when it reports no progress within the timeout. */
 export function sendWithWatchdog<Write, Receipt>({
   item,
   transport,
   clock,
   onProgress,
-}: SendOptions<Write, Receipt>): Promise<SendResult<Receipt>> {
+}: SendOptions<Write, Receipt>): WatchedSend<Receipt> {
   const timeoutMs =
     item.lastError === 'timeout' ? EXTENDED_STALL_TIMEOUT_MS : STALL_TIMEOUT_MS;
   const abortController = new AbortController();
+  const { signal } = abortController;
+  let isSettled = false;
+  let deadlineMs = 0;
+  let cancelTimer: (() => void) | undefined;
 
-  return new Promise(resolve => {
-    let isSettled = false;
-    let cancelWatchdog = clock.startTimer(abortAttempt, timeoutMs);
+  function restartWatchdog(): void {
+    cancelTimer?.();
+    cancelTimer = clock.startTimer(() => abortController.abort(), timeoutMs);
+    deadlineMs = clock.getTime() + timeoutMs;
+  }
 
-    function settleAttempt(result: SendResult<Receipt>) {
-      isSettled = true;
-      cancelWatchdog();
-      resolve(result);
+  function reportProgress(fraction: number): void {
+    if (!isSettled) {
+      restartWatchdog();
+      onProgress(fraction);
     }
+  }
 
-    function abortAttempt() {
-      settleAttempt({ outcome: 'retry', error: 'timeout' });
-      abortController.abort();
-    }
-
-    function reportProgress(fraction: number) {
-      if (!isSettled) {
-        cancelWatchdog();
-        cancelWatchdog = clock.startTimer(abortAttempt, timeoutMs);
-        onProgress(fraction);
-      }
-    }
-
-    transport(item.write, {
-      signal: abortController.signal,
-      reportProgress,
-    }).then(settleAttempt, () =>
-      settleAttempt({ outcome: 'retry', error: 'device_error' }),
+  restartWatchdog();
+  const result = new Promise<SendResult<Receipt>>((resolve, reject) => {
+    signal.addEventListener('abort', () =>
+      resolve({ outcome: 'retry', error: 'timeout' }),
     );
-  });
+    transport(item.write, { signal, reportProgress }).then(resolve, reject);
+  })
+    .catch(() => ({ outcome: 'retry', error: 'device_error' }) as const)
+    .finally(() => {
+      isSettled = true;
+      cancelTimer?.();
+    });
+
+  return {
+    result,
+    abortIfStalled() {
+      if (clock.getTime() >= deadlineMs) {
+        abortController.abort();
+      }
+    },
+  };
 }

@@ -3,8 +3,12 @@ import { createSerialQueue } from '../utils/async.util';
 
 // At most 3 UTF-8 bytes per UTF-16 code unit, so a chunk stays below 512 kB.
 const CHUNK_LENGTH = 160_000;
+// SQLite before 3.32 (Android 11 and older) allows 999 parameters in a statement.
+const MAX_KEYS_PER_QUERY = 500;
 const CHUNK_KEY_SEPARATOR = '#';
 const MANIFEST_PATTERN = /^chunks:(\d{1,4})$/;
+// Invalid anywhere in JSON, so that a value with a gap never parses.
+const MISSING_CHUNK = '\u0001';
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 function splitIntoChunks(value: string): string[] {
@@ -21,6 +25,14 @@ function splitIntoChunks(value: string): string[] {
     offset += chunk.length;
   }
   return chunks;
+}
+
+function splitIntoBatches(keys: string[]): string[][] {
+  const batches: string[][] = [];
+  for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_QUERY) {
+    batches.push(keys.slice(offset, offset + MAX_KEYS_PER_QUERY));
+  }
+  return batches;
 }
 
 /**
@@ -45,19 +57,39 @@ export function createChunkedStorage(
     );
   }
 
+  async function readChunkedValue(
+    key: string,
+    chunkCount: number,
+  ): Promise<string> {
+    const chunkKeys = getChunkKeys(key, chunkCount).slice(0, chunkCount);
+    const chunks = await storage.getMany(chunkKeys);
+    return chunkKeys
+      .map(chunkKey => chunks[chunkKey] || MISSING_CHUNK)
+      .join('');
+  }
+
   async function readValues(
     keys: string[],
   ): Promise<Record<string, string | null>> {
-    const values = await storage.getMany(keys);
+    const values: Record<string, string | null> = {};
+    for (const batch of splitIntoBatches(keys)) {
+      Object.assign(values, await storage.getMany(batch));
+    }
     for (const key of keys) {
       const manifest = values[key]?.match(MANIFEST_PATTERN);
       if (manifest) {
-        const chunkKeys = getChunkKeys(key, Number(manifest[1]));
-        const chunks = await storage.getMany(chunkKeys);
-        values[key] = chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
+        values[key] = await readChunkedValue(key, Number(manifest[1]));
       }
     }
     return values;
+  }
+
+  async function removeValues(keys: string[]): Promise<void> {
+    const storedKeys = keys.flatMap(key => [key, ...getChunkKeys(key)]);
+    for (const batch of splitIntoBatches(storedKeys)) {
+      await storage.removeMany(batch);
+    }
+    keys.forEach(key => chunkCounts.delete(key));
   }
 
   function writeValues(entries: Record<string, string>): Promise<void> {
@@ -83,9 +115,6 @@ export function createChunkedStorage(
       ),
     getMany: keys => runSerially(() => readValues(keys)),
     setMany: entries => runSerially(() => writeValues(entries)),
-    removeMany: keys =>
-      runSerially(() =>
-        storage.removeMany(keys.flatMap(key => [key, ...getChunkKeys(key)])),
-      ),
+    removeMany: keys => runSerially(() => removeValues(keys)),
   };
 }

@@ -18,15 +18,21 @@ export function createInstallSettingsStore(storage: KeyValueStorage) {
     installId: createUuid(),
     language: null,
   });
+  let isLoaded = false;
 
   return {
     getState,
     subscribe,
 
+    /** Does nothing after its first success. */
     async loadSettings(): Promise<void> {
+      if (isLoaded) {
+        return;
+      }
       const values = await storage.getMany([INSTALL_ID_KEY, LANGUAGE_KEY]);
       const installId = values[INSTALL_ID_KEY] ?? getState().installId;
       setState({ installId, language: values[LANGUAGE_KEY] ?? null });
+      isLoaded = true;
       if (!values[INSTALL_ID_KEY]) {
         await storage
           .setMany({ [INSTALL_ID_KEY]: installId })

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../devices';
-import { createSerialQueue } from '../utils/async.util';
+import { createSerialQueue, ignoreError } from '../utils/async.util';
 
 /**
  * Keeps each value until it is written. redux-persist neither retries nor reports a failed
@@ -31,7 +31,8 @@ export function createWriteBuffer(
     getItem: async (key: string) => savedValues[key] ?? null,
     setItem(key: string, value: string): Promise<void> {
       latestValues[key] = value;
-      return flushWrites();
+      // The value stays buffered, and the next flush reports a lasting failure.
+      return flushWrites().catch(ignoreError);
     },
     removeItem(key: string): Promise<void> {
       delete latestValues[key];

@@ -4,6 +4,7 @@ import { getPhotoPath } from '../../../core/storage/photo-path';
 import { ignoreError } from '../../../core/utils/async.util';
 import type { DriverContext } from '../../sync/interfaces/driver-context.interface';
 import type { DriverWrite } from '../../sync/interfaces/driver-write.interface';
+import { selectOutboxItems } from '../../sync/store/outbox.slice';
 import {
   draftPhotosChanged,
   selectDraftPhotos,
@@ -14,11 +15,16 @@ type PhotoContext = DriverContext<DraftPhotosState>;
 
 /** Never rejects: `deleteOrphanedPhotos` removes a file that remains. */
 async function deletePhotoFiles(
-  { devices, driverId }: PhotoContext,
+  { devices, driverId, store }: PhotoContext,
   photos: { id: string }[],
 ): Promise<void> {
+  // A submit can overlap a discard or a retake, and the outbox then owns the file.
+  const outboxItems = selectOutboxItems(store.getState());
+  const unusedPhotos = photos.filter(
+    photo => !outboxItems.some(item => item.id === photo.id),
+  );
   await Promise.all(
-    photos.map(({ id }) =>
+    unusedPhotos.map(({ id }) =>
       devices.files.deleteFile(getPhotoPath(driverId, id)).catch(ignoreError),
     ),
   );

@@ -2,6 +2,7 @@ import { getPhotoPath } from '../../../core/storage/photo-path';
 import type { DriverContext } from '../../sync/interfaces/driver-context.interface';
 import { selectOutboxItems } from '../../sync/store/outbox.slice';
 import {
+  draftPhotosChanged,
   selectAllDraftPhotos,
   type DraftPhotosState,
 } from '../store/draft-photos.slice';
@@ -27,6 +28,19 @@ export async function deleteOrphanedPhotos({
     ];
     if (!references.some(({ id }) => getPhotoPath(driverId, id) === path)) {
       await devices.files.deleteFile(path);
+    }
+  }
+}
+
+/** The driver then retakes the photo, instead of submitting a record whose photo can never be sent. */
+export async function removeDraftPhotosWithoutFile({
+  devices,
+  driverId,
+  store,
+}: DriverContext<DraftPhotosState>): Promise<void> {
+  for (const photo of selectAllDraftPhotos(store.getState())) {
+    if (!(await devices.files.getFileSize(getPhotoPath(driverId, photo.id)))) {
+      store.dispatch(draftPhotosChanged({ added: [], removed: [photo] }));
     }
   }
 }

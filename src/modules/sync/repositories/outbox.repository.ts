@@ -1,10 +1,38 @@
+import { z } from 'zod';
 import type { KeyValueStorage } from '../../../core/devices';
+import { LANES } from '../../../core/outbox/outbox.interface';
 import {
   getDriverKeyPrefix,
   migrateValue,
   STORE_VERSION,
 } from '../../../core/storage/store-format';
-import type { DriverOutboxItem } from '../interfaces/driver-write.interface';
+import type {
+  DriverOutboxItem,
+  DriverWrite,
+} from '../interfaces/driver-write.interface';
+import { RECORD_SCHEMAS } from './write.repository';
+
+// The server judges the body: a rule that a later build tightens must not make an item corrupt.
+const storedWriteSchema = z.object({
+  kind: z.enum(Object.keys(RECORD_SCHEMAS)),
+  label: z.string(),
+  body: z.object({}),
+});
+
+const storedItemSchema = z.object({
+  id: z.string(),
+  write: z.custom<DriverWrite>(
+    write => storedWriteSchema.safeParse(write).success,
+  ),
+  lane: z.enum(LANES),
+  priority: z.number(),
+  sequence: z.number(),
+  dependsOn: z.array(z.string()),
+  status: z.enum(['queued', 'parked']),
+  attempts: z.number(),
+  lastError: z.string().nullable(),
+  nextAttemptAtMs: z.number(),
+});
 
 export function getOutboxKeyPrefix(driverId: string): string {
   return `${getDriverKeyPrefix(driverId)}outbox/`;
@@ -18,19 +46,11 @@ function serializeItem(item: DriverOutboxItem): string {
 
 /** Throws if `storedValue` is corrupt or from a newer build. */
 export function parseOutboxItem(storedValue: string): DriverOutboxItem {
-  const envelope = JSON.parse(storedValue) as {
+  const { version, item } = JSON.parse(storedValue) as {
     version?: unknown;
     item: object;
   };
-  const item = migrateValue(
-    'outboxItem',
-    envelope.item,
-    envelope.version,
-  ) as Partial<DriverOutboxItem>;
-  if (!item.id || !item.write?.body || !item.dependsOn) {
-    throw new Error('The stored outbox item lacks id, write.body or dependsOn');
-  }
-  return item as DriverOutboxItem;
+  return storedItemSchema.parse(migrateValue('outboxItem', item, version));
 }
 
 /** Each item has its own key, so the cost of a write does not depend on the outbox's length. */

@@ -18,6 +18,9 @@ import { createOutboxItem, isPhotoParent } from '../utils/write-order.util';
 import { createOutboxPruner } from './outbox-pruner.service';
 import { createWriteTransport } from './write-transport.service';
 
+// The holder's own timeout is a timer, which Android freezes when the driver locks the phone.
+const MAX_HOLD_MS = 15_000;
+
 /** The only path of a driver's writes. It keeps Redux, the storage and the engine in step. */
 export function createOutboxService(
   dependencies: SyncDependencies,
@@ -63,19 +66,33 @@ export function createOutboxService(
     writes: DriverWrite[],
     heldItemId?: string,
   ): Promise<void> {
+    const hold = {
+      status: 'held',
+      nextAttemptAtMs: devices.clock.getTime() + MAX_HOLD_MS,
+    } as const;
     const newItems: DriverOutboxItem[] = [];
     for (const write of writes) {
       const earlierItems = [...getItems(), ...newItems];
       lastSequence += 1;
       const item = createOutboxItem(write, lastSequence, earlierItems);
       if (!earlierItems.some(({ id }) => id === item.id)) {
-        newItems.push(
-          item.id === heldItemId ? { ...item, status: 'held' } : item,
-        );
+        newItems.push(item.id === heldItemId ? { ...item, ...hold } : item);
       }
     }
     await repository.saveItems(newItems);
     store.dispatch(itemsStored(newItems));
+    engine.resumeLanes();
+  }
+
+  async function requeueItem(
+    itemId: string,
+    changes: Partial<DriverOutboxItem> = {},
+  ): Promise<void> {
+    await updateItems([itemId], {
+      ...changes,
+      status: 'queued',
+      nextAttemptAtMs: 0,
+    });
     engine.resumeLanes();
   }
 
@@ -84,34 +101,35 @@ export function createOutboxService(
 
     /**
      * Stores one driver action in one transaction, and rejects with nothing changed if that fails.
-     * The item `heldItemId` is not sent until `releaseItem` or a restart.
+     * The item `heldItemId` is not sent until `releaseItem`, a restart or `MAX_HOLD_MS`.
      */
     enqueueWrites: (
       writes: DriverWrite[],
       options: { heldItemId?: string } = {},
     ) => runSerially(() => storeWrites(writes, options.heldItemId)),
 
+    /** Does nothing after the hold has ended, since the server may already have the item. */
     async releaseItem(
       itemId: string,
       completedWrite: DriverWrite,
     ): Promise<void> {
-      await updateItems([itemId], { write: completedWrite, status: 'queued' });
-      engine.resumeLanes();
+      if (
+        getItems().some(({ id, status }) => id === itemId && status === 'held')
+      ) {
+        await requeueItem(itemId, { write: completedWrite });
+      }
     },
 
-    async retryParkedItem(itemId: string): Promise<void> {
-      await updateItems([itemId], { status: 'queued', nextAttemptAtMs: 0 });
-      engine.resumeLanes();
-    },
+    retryParkedItem: (itemId: string) => requeueItem(itemId),
 
     /** Also discards the item's photos, which the server would refuse without their parent. */
-    discardParkedItem(parkedItem: DriverOutboxItem): Promise<void> {
+    async discardParkedItem(parkedItem: DriverOutboxItem): Promise<void> {
       const discardedItems = getItems().filter(
         ({ id }) => id === parkedItem.id || isPhotoParent(parkedItem.write, id),
       );
       store.dispatch(itemsDiscarded(discardedItems.map(({ id }) => id)));
       engine.resumeLanes();
-      return pruneItems(discardedItems);
+      await pruneItems(discardedItems);
     },
 
     /** For evidence that the server is reachable. Items keep their own backoff. */
@@ -121,8 +139,13 @@ export function createOutboxService(
     async drainOutbox(): Promise<void> {
       engine.sendAllNow();
       await engine.waitUntilIdle();
-      await pruneItems([]);
+      await pruneItems();
     },
+
+    waitForRecordLane: () => engine.waitUntilIdle(['record']),
+
+    /** Retries failed deletions. Resolves with whether every sent item has left the storage. */
+    pruneSentItems: () => pruneItems(),
   };
 }
 

@@ -9,18 +9,18 @@ import { reachabilityObserved } from '../store/sync-status.slice';
 const BOOTSTRAP_TIMEOUT_MS = 45_000;
 
 // A 304 response has no body.
-const bootstrapResponseSchema = bootstrapSchema.optional();
+const conditionalResponseSchema = bootstrapSchema.optional();
 
-export function createSnapshotService({
-  devices,
-  http,
-  store,
-}: SyncDependencies) {
+export function createSnapshotService(
+  { devices, http, store }: SyncDependencies,
+  waitForRecordLane: () => Promise<void>,
+) {
   let deliveryCount = 0;
   let requestCount = 0;
   let lastAppliedRequest = 0;
 
-  async function fetchSnapshot(remainingRetries: number): Promise<boolean> {
+  /** Resolves with whether the snapshot is now at least as new as the call. */
+  async function refreshSnapshot(): Promise<boolean> {
     const deliveryCountAtStart = deliveryCount;
     requestCount += 1;
     const requestNumber = requestCount;
@@ -30,7 +30,7 @@ export function createSnapshotService({
       method: 'GET',
       path: '/me/bootstrap',
       headers: etag ? { 'If-None-Match': etag } : {},
-      responseSchema: bootstrapResponseSchema,
+      responseSchema: etag ? conditionalResponseSchema : bootstrapSchema,
       timeoutMs: BOOTSTRAP_TIMEOUT_MS,
     });
     if (requestNumber < lastAppliedRequest) {
@@ -42,7 +42,8 @@ export function createSnapshotService({
     }
     // The response may predate a write that has left the outbox since, and would erase it.
     if (deliveryCount !== deliveryCountAtStart) {
-      return remainingRetries > 0 && fetchSnapshot(remainingRetries - 1);
+      await waitForRecordLane();
+      return refreshSnapshot();
     }
     lastAppliedRequest = requestNumber;
     if (result.data) {
@@ -55,8 +56,7 @@ export function createSnapshotService({
   }
 
   return {
-    /** Resolves with whether the snapshot is now at least as new as the call. */
-    refreshSnapshot: () => fetchSnapshot(1),
+    refreshSnapshot,
     /** Call it when a write's answer has been merged into the snapshot. */
     invalidateRequestsInFlight(): void {
       deliveryCount += 1;

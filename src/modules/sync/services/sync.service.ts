@@ -2,7 +2,7 @@ import type { DeviceRequest } from '@vanround/contract';
 import { z } from 'zod';
 import { postLogout } from '../../../core/auth/auth.repository';
 import type { SessionStore } from '../../../core/auth/session.store';
-import { createSingleFlight } from '../../../core/utils/async.util';
+import { createSerialQueue, ignoreError } from '../../../core/utils/async.util';
 import type { DriverOutboxItem } from '../interfaces/driver-write.interface';
 import type { SyncDependencies } from '../interfaces/sync-dependencies.interface';
 import { selectOutboxItems, selectUnsentCount } from '../store/outbox.slice';
@@ -18,8 +18,12 @@ export function createSyncService(
   installId: string,
 ) {
   const { driverId, devices, http, store } = dependencies;
-  const snapshots = createSnapshotService(dependencies);
   const outbox = createOutboxService(dependencies, handleDelivery);
+  const snapshots = createSnapshotService(
+    dependencies,
+    outbox.waitForRecordLane,
+  );
+  const runSerially = createSerialQueue();
   const isSignedIn = () => sessions.getSignedInDriverId() === driverId;
   let didLastRefreshFail = false;
 
@@ -30,7 +34,7 @@ export function createSyncService(
       snapshots.invalidateRequestsInFlight();
     }
     const isLaneEmpty = !selectOutboxItems(store.getState()).some(
-      item => item.lane === lane,
+      item => item.lane === lane && item.status !== 'parked',
     );
     if (isLaneEmpty) {
       pollServer();
@@ -60,10 +64,17 @@ export function createSyncService(
   }
 
   /** Revokes a signed-out driver's tokens once they have nothing left to send. */
-  const completeSignOut = createSingleFlight(async () => {
-    await reportDevice();
+  async function completeSignOut(): Promise<void> {
     const tokens = sessions.getTokens(driverId);
-    if (!tokens || isSignedIn() || selectUnsentCount(store.getState()) > 0) {
+    if (!tokens || isSignedIn()) {
+      return;
+    }
+    // Read before the report, so that the last report before the logout says 0.
+    const isOutboxEmpty =
+      selectUnsentCount(store.getState()) === 0 &&
+      (await outbox.pruneSentItems());
+    await reportDevice();
+    if (!isOutboxEmpty) {
       return;
     }
     const result = await postLogout(http, tokens.refreshToken);
@@ -73,8 +84,10 @@ export function createSyncService(
     ) {
       store.dispatch(snapshotCleared());
       await sessions.removeTokens(driverId, 'signed_out');
+      // A snapshot that stays stored is shown to no other driver.
+      await store.flushState().catch(ignoreError);
     }
-  });
+  }
 
   /** Resolves with whether the server answered with its current data. */
   async function refreshSnapshot(): Promise<boolean> {
@@ -90,10 +103,14 @@ export function createSyncService(
 
   async function pollServer(): Promise<void> {
     if (!isSignedIn()) {
-      await completeSignOut();
-    } else if (await refreshSnapshot()) {
-      await reportDevice();
+      return runSerially(completeSignOut);
     }
+    // The report does not wait for the snapshot: until it arrives, the phone gets the previous driver's pushes.
+    await Promise.all([
+      refreshSnapshot(),
+      reportDevice(),
+      outbox.pruneSentItems(),
+    ]);
   }
 
   return {
@@ -104,6 +121,11 @@ export function createSyncService(
     /** Sends everything without waiting for its backoff, and refreshes the snapshot. */
     async syncNow(): Promise<void> {
       await Promise.all([outbox.drainOutbox(), pollServer()]);
+    },
+    /** Makes no request for a signed-in driver with an empty outbox. */
+    async syncInBackground(): Promise<void> {
+      await outbox.drainOutbox();
+      await runSerially(completeSignOut);
     },
   };
 }

@@ -2,7 +2,7 @@ import type {
   DriverOutboxItem,
   DriverWrite,
 } from '../interfaces/driver-write.interface';
-import { getWriteId } from './write.util';
+import { getWriteId, getWriteReading } from './write.util';
 
 const INCIDENT_PRIORITY = 1;
 const DEFAULT_PRIORITY = 0;
@@ -40,10 +40,8 @@ function mustFollowWrite(write: DriverWrite, earlier: DriverWrite): boolean {
         (earlier.kind === 'stopChange' && earlier.stopId === write.stopId)
       );
     case 'mileage':
-      return (
-        earlier.kind === 'mileage' &&
-        earlier.body.vehicleId === write.body.vehicleId
-      );
+      // The server judges a reading by its distance from the previous one.
+      return getWriteReading(earlier)?.vehicleId === write.body.vehicleId;
     case 'incident':
     case 'tipAcknowledgement':
     case 'deletionRequest':
