@@ -1,0 +1,27 @@
+import { createSerialQueue } from '../../../src/core/utils/async.util';
+import { hashContent, startTestServer } from '../../server';
+import { createVirtualTime } from '../fakes/virtual-time';
+
+export type SyncServer = Awaited<ReturnType<typeof startSyncServer>>;
+
+/** The real server, with the virtual time as its clock. */
+export async function startSyncServer() {
+  let time = createVirtualTime();
+  const server = await startTestServer({
+    clock: { now: () => time.getTime() },
+  });
+  const runSerially = createSerialQueue();
+  return {
+    ...server,
+    /** Overlapping calls run in turn. */
+    restart: () => runSerially(server.restart),
+    /** Returns a new timeline without timers, which the server follows from now on. */
+    resetTime: () => (time = createVirtualTime()),
+  };
+}
+
+/** Hashes the bytes that dispatch downloads, whatever the record claims. */
+export async function hashDownload(url: string): Promise<string> {
+  const response = await fetch(url);
+  return hashContent(Buffer.from(await response.arrayBuffer()));
+}
