@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { RouteMapProps, RouteMarker } from '../core/devices';
@@ -36,7 +36,7 @@ function calculateRegion(markers: RouteMarker[]) {
 
 interface LabelledMarkerProps {
   marker: RouteMarker;
-  onPress(): void;
+  onPress(markerId: string): void;
 }
 
 function LabelledMarker({ marker, onPress }: LabelledMarkerProps) {
@@ -47,7 +47,7 @@ function LabelledMarker({ marker, onPress }: LabelledMarkerProps) {
       anchor={CENTER_ANCHOR}
       // Tracking redraws the marker's bitmap continuously, which a long route cannot afford.
       tracksViewChanges={!hasLayout}
-      onPress={onPress}
+      onPress={() => onPress(marker.id)}
     >
       <View
         collapsable={false}
@@ -61,6 +61,8 @@ function LabelledMarker({ marker, onPress }: LabelledMarkerProps) {
     </Marker>
   );
 }
+
+const MemoizedMarker = memo(LabelledMarker);
 
 /** Never set `showsUserLocation`: it reads the location outside an incident report. */
 export function RouteMap({ markers, lineColor, onMarkerPress }: RouteMapProps) {
@@ -87,10 +89,10 @@ export function RouteMap({ markers, lineColor, onMarkerPress }: RouteMapProps) {
         strokeWidth={4}
       />
       {markers.map(marker => (
-        <LabelledMarker
+        <MemoizedMarker
           key={`${marker.id}/${marker.label}/${marker.color}`}
           marker={marker}
-          onPress={() => onMarkerPress(marker.id)}
+          onPress={onMarkerPress}
         />
       ))}
     </MapView>
