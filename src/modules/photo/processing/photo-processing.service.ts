@@ -1,10 +1,12 @@
-import type { Imaging } from '../../../core/devices';
+import type { SkImage, SkTypeface } from '@shopify/react-native-skia';
+import type { Imaging, SkiaApi } from '../../../core/devices';
 import type { ImageSize } from './image-header.util';
 import {
   assessImage,
   withDecodedPhoto,
   type MeasuredAssessment,
   type PhotoAssessment,
+  type PhotoVerdict,
 } from './quality-gate.service';
 import {
   drawDownscaled,
@@ -33,7 +35,26 @@ export interface StampedImage extends ImageSize {
 
 export type ProcessedPhoto =
   | (MeasuredAssessment & { stampedImage: StampedImage })
-  | (PhotoAssessment & { stampedImage: null });
+  | (Omit<PhotoAssessment, 'verdict'> & {
+      verdict: Exclude<PhotoVerdict, 'pass'>;
+      stampedImage: null;
+    });
+
+function renderStampedImage(
+  skia: SkiaApi,
+  image: SkImage,
+  typeface: SkTypeface,
+  stamp: PhotoStamp,
+): StampedImage {
+  const surface = drawDownscaled(skia, image, STORED_SHORT_SIDE);
+  return withDisposal(surface, () => {
+    drawStamp(skia, surface, typeface, formatStampLines(stamp));
+    return {
+      ...getSize(surface),
+      base64Content: encodeJpeg(surface, STORED_JPEG_QUALITY),
+    };
+  });
+}
 
 /**
  * Runs the quality gate and renders the photo to store from the same decoded image. The gate runs
@@ -42,33 +63,27 @@ export type ProcessedPhoto =
  */
 export async function processPhoto(
   imaging: Imaging,
-  {
-    base64Content,
-    blurThreshold,
-    stamp,
-    keepLowQuality = false,
-  }: ProcessPhotoOptions,
+  options: ProcessPhotoOptions,
 ): Promise<ProcessedPhoto> {
   const { skia } = imaging;
-  const stampLines = formatStampLines(stamp);
   const typeface = await imaging.getStampTypeface();
 
-  const result = withDecodedPhoto(skia, base64Content, image => {
-    const assessment = assessImage(skia, image, blurThreshold);
-    if (assessment.verdict !== 'pass' && !keepLowQuality) {
-      return assessment;
+  const processImage = (image: SkImage): ProcessedPhoto => {
+    const assessment = assessImage(skia, image, options.blurThreshold);
+    if (assessment.sharpness === null) {
+      return { ...assessment, stampedImage: null };
     }
-    const stampedImage = withDisposal(
-      drawDownscaled(skia, image, STORED_SHORT_SIDE),
-      surface => {
-        drawStamp(skia, surface, typeface, stampLines);
-        return {
-          ...getSize(surface),
-          base64Content: encodeJpeg(surface, STORED_JPEG_QUALITY),
-        };
-      },
-    );
-    return { ...assessment, stampedImage };
-  });
-  return { stampedImage: null, ...result };
+    const { verdict } = assessment;
+    if (verdict !== 'pass' && !options.keepLowQuality) {
+      return { ...assessment, verdict, stampedImage: null };
+    }
+    return {
+      ...assessment,
+      stampedImage: renderStampedImage(skia, image, typeface, options.stamp),
+    };
+  };
+  return {
+    stampedImage: null,
+    ...withDecodedPhoto(skia, options.base64Content, processImage),
+  };
 }

@@ -4,6 +4,7 @@ import type { SkiaApi } from '../../../core/devices';
 import { readCompleteImageSize } from './image-header.util';
 import { calculateMeanLuma, createLumaPlane } from './luma.util';
 import {
+  calculateDownscaleVariance,
   decodeImage,
   drawDownscaled,
   getSize,
@@ -75,26 +76,35 @@ function measureLuminance(image: SkImage, thumbnailRgba: Uint8Array): number {
     : calculateMeanLuma(readRgbaPixels(image, getSize(image)));
 }
 
+function createThumbnail(skia: SkiaApi, image: SkImage) {
+  const surface = drawDownscaled(skia, image, THUMBNAIL_SHORT_SIDE);
+  return withDisposal(surface, () => {
+    const size = getSize(surface);
+    return { size, rgba: readRgbaPixels(surface.getCanvas(), size) };
+  });
+}
+
 export function assessImage(
   skia: SkiaApi,
   image: SkImage,
   blurThreshold: number,
-): MeasuredAssessment {
-  return withDisposal(
-    drawDownscaled(skia, image, THUMBNAIL_SHORT_SIDE),
-    thumbnail => {
-      const size = getSize(thumbnail);
-      const rgba = readRgbaPixels(thumbnail.getCanvas(), size);
-      const luminance = measureLuminance(image, rgba);
-      const sharpness = calculateSharpness(createLumaPlane(rgba, size));
-      // Darkness comes first, because a dark photo also has a low sharpness score.
-      if (luminance < MIN_LUMINANCE) {
-        return { verdict: 'dark', luminance, sharpness };
-      }
-      const verdict = sharpness < blurThreshold ? 'blurry' : 'pass';
-      return { verdict, luminance, sharpness };
-    },
+): PhotoAssessment {
+  const { size, rgba } = createThumbnail(skia, image);
+  // Native Skia decodes on the first draw, and leaves the surface transparent if that fails.
+  if (rgba.every(byte => byte === 0)) {
+    return refuseFile('unreadable');
+  }
+  const luminance = measureLuminance(image, rgba);
+  const sharpness = calculateSharpness(
+    createLumaPlane(rgba, size),
+    calculateDownscaleVariance(getSize(image), size),
   );
+  // Darkness comes first, because a dark photo also has a low sharpness score.
+  if (luminance < MIN_LUMINANCE) {
+    return { verdict: 'dark', luminance, sharpness };
+  }
+  const verdict = sharpness < blurThreshold ? 'blurry' : 'pass';
+  return { verdict, luminance, sharpness };
 }
 
 /** Checks size, then darkness, then blur. Synchronous. */

@@ -18,6 +18,9 @@ const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 const MIPMAP_MODE_NEAREST: MipmapMode.Nearest = 1;
 const IMAGE_FORMAT_JPEG: ImageFormat.JPEG = 3;
 
+const BOX_FILTER_VARIANCE = 1 / 12;
+const LINEAR_FILTER_VARIANCE = 1 / 6;
+
 /** Disposes `resource` when `callback` returns or throws. */
 export function withDisposal<Resource extends { dispose(): void }, Result>(
   resource: Resource,
@@ -68,6 +71,24 @@ export function drawDownscaled(
   canvas.drawImageOptions(image, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_NEAREST);
   canvas.restore();
   return surface;
+}
+
+/**
+ * The variance, in target px², of the blur that `drawDownscaled` adds. Skia takes the smallest
+ * box-filtered mipmap level that covers the target, and interpolates it unless the sizes match.
+ */
+export function calculateDownscaleVariance(
+  source: ImageSize,
+  target: ImageSize,
+): number {
+  const ratio = Math.max(
+    source.width / target.width,
+    source.height / target.height,
+  );
+  const residualRatio = ratio / 2 ** Math.floor(Math.log2(ratio));
+  return residualRatio === 1
+    ? BOX_FILTER_VARIANCE
+    : (BOX_FILTER_VARIANCE + LINEAR_FILTER_VARIANCE) / residualRatio ** 2;
 }
 
 export function readRgbaPixels(

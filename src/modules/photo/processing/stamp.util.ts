@@ -6,7 +6,7 @@ const FONT_SIZE_PER_SHORT_SIDE = 1 / 32;
 const LINE_HEIGHT_EM = 1.3;
 const PADDING_EM = 0.4;
 
-/** Sets the size of `font` to `fontSize`, or lower if `text` would exceed `maxWidth`. */
+/** Sizes `font` to `fontSize`, or lower if `text` would exceed `maxWidth`. Returns the width. */
 function fitFont(
   font: SkFont,
   text: string,

@@ -49,7 +49,7 @@ export async function acceptCapture(
       stamp: { takenAt, plate, angleLabel },
     });
     if (!result.stampedImage) {
-      return { refusalReason: result.verdict as CaptureRefusalReason };
+      return { refusalReason: result.verdict };
     }
     const { width, height } = result.stampedImage;
     const metadata = {
