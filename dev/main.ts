@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { createServer, mergeConfig, type Plugin } from 'vite';
-import { getRootCause } from '../server/src/shared/error.util';
 import { startApiServer } from './api-server';
 import type { PageConfig } from './browser/page-config';
 import { dropDatabase, ensureDatabase } from './database';
@@ -42,8 +41,7 @@ function createPageConfigPlugin(pageConfig: PageConfig): Plugin {
 
 function formatSummary(
   pageUrl: string,
-  apiUrl: string,
-  { apiKey, logins }: PageConfig,
+  { serverUrl, apiKey, logins }: PageConfig,
 ) {
   const loginLines = logins.map(
     ({ username, password, description }) =>
@@ -55,7 +53,7 @@ function formatSummary(
   Test logins
 ${loginLines.join('\n')}
 
-  API           ${apiUrl}
+  API           ${serverUrl}
   Dispatch key  ${apiKey}
 
 `;
@@ -69,7 +67,7 @@ runService(async addCleanup => {
     mediaDirectory: MEDIA_DIRECTORY,
     port,
   }).catch(error => {
-    throw getRootCause(error).code === 'EADDRINUSE'
+    throw error.message.includes('EADDRINUSE')
       ? new Error(`Port ${port} is in use. Stop that process, or set PORT.`)
       : error;
   });
@@ -83,7 +81,5 @@ runService(async addCleanup => {
   );
   addCleanup(() => vite.close());
   await vite.listen();
-  process.stdout.write(
-    formatSummary(vite.resolvedUrls!.local[0]!, api.url, pageConfig),
-  );
+  process.stdout.write(formatSummary(vite.resolvedUrls!.local[0]!, pageConfig));
 });

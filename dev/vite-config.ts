@@ -30,7 +30,6 @@ export function createViteConfig(
       proxy: {
         [`${API_PATH}/`]: {
           target: apiUrl,
-          ws: true,
           rewrite: requestPath => requestPath.slice(API_PATH.length),
         },
       },

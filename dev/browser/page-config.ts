@@ -12,6 +12,8 @@ export interface SampleLabel {
 }
 
 export interface PageConfig {
+  /** The API server's own address, which the push relay listens on. */
+  serverUrl: string;
   fleetId: string;
   apiKey: string;
   logins: SampleLogin[];

@@ -7,7 +7,18 @@
     <title>Vanround</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p
+        style="
+          margin-top: 45vh;
+          text-align: center;
+          font-family: sans-serif;
+          color: #475569;
+        "
+      >
+        Starting Vanround…
+      </p>
+    </div>
     <script type="module" src="./phone/main.tsx"></script>
   </body>
 </html>

@@ -89,5 +89,10 @@ export async function prepareSampleFleet(
       .filter(vehicle => vehicle.plate === plate)
       .map(({ qrCode }) => ({ plate, qrCode, description })),
   );
-  return { ...access, labels, logins: await prepareLogins(dispatch) };
+  return {
+    ...access,
+    serverUrl,
+    labels,
+    logins: await prepareLogins(dispatch),
+  };
 }

@@ -16,7 +16,10 @@ export function useCameraFeed(
   const containerRef = useRef<HTMLDivElement>(null);
   const feedRef = useRef<Promise<CameraFeed> | null>(null);
   const openFeed = useEffectEvent(() => picture && openCameraFeed(picture));
-  const reportFailure = useEffectEvent(() => onFailure('camera_error'));
+  const reportFailure = useEffectEvent((error: unknown) => {
+    console.error('Cannot open the camera feed', error);
+    onFailure('camera_error');
+  });
   const showFeed = useEffectEvent(({ preview, hasTorch }: CameraFeed) => {
     preview.className = 'device-view';
     containerRef.current?.replaceChildren(preview);
@@ -30,7 +33,7 @@ export function useCameraFeed(
     const isCurrent = () => feedRef.current === pendingFeed;
     pendingFeed?.then(
       feed => isCurrent() && showFeed(feed),
-      () => isCurrent() && reportFailure(),
+      error => isCurrent() && reportFailure(error),
     );
     return () => {
       feedRef.current = null;

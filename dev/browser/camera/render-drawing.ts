@@ -7,8 +7,14 @@ const SMALL_SCALE = 0.5;
 const BLUR_SCALE = 0.04;
 const DARKNESS = 'rgb(2 6 18 / 0.9)';
 
-async function loadSvg(name: string): Promise<string> {
-  return (await import(`../../scenes/${name}.svg?raw`)).default;
+const SVG_BY_PATH = import.meta.glob<string>('../../scenes/*.svg', {
+  query: '?raw',
+  import: 'default',
+  eager: true,
+});
+
+function getSvg(name: string): string {
+  return SVG_BY_PATH[`../../scenes/${name}.svg`]!;
 }
 
 async function getCodeFields(
@@ -29,8 +35,8 @@ async function getCodeFields(
 
 async function loadDrawingImage(drawing: Drawing): Promise<HTMLImageElement> {
   const svg = composeScene(
-    await loadSvg('shared'),
-    await loadSvg(drawing.kind === 'scene' ? drawing.subject : drawing.kind),
+    getSvg('shared'),
+    getSvg(drawing.kind === 'scene' ? drawing.subject : drawing.kind),
     {
       plate: drawing.plate,
       mileageKm: String(drawing.mileageKm),

@@ -31,8 +31,20 @@
   progress {
     float: right;
     width: 45%;
-    height: 19px;
-    accent-color: var(--brand);
+    height: 6px;
+    margin-top: 7px;
+    overflow: hidden;
+    border: 0;
+    border-radius: 3px;
+    background: var(--border);
+  }
+
+  progress::-webkit-progress-bar {
+    background: none;
+  }
+
+  progress::-webkit-progress-value {
+    background: var(--brand);
   }
 }
 

@@ -24,7 +24,7 @@ import { createKeyValueStorage, createSecretStore } from './storage.adapter';
 
 interface BrowserDevicesOptions {
   settings: SettingsStore;
-  serverUrl: string;
+  pushServerUrl: string;
   /** Separates the IndexedDB databases of phones on the same origin. */
   storageNamespace: string;
   recordCall(call: DeviceCall): void;
@@ -32,7 +32,7 @@ interface BrowserDevicesOptions {
 
 export async function createBrowserDevices({
   settings,
-  serverUrl,
+  pushServerUrl,
   storageNamespace,
   recordCall,
 }: BrowserDevicesOptions) {
@@ -65,7 +65,7 @@ export async function createBrowserDevices({
     imaging,
     location: createLocationProvider(settings, recordCall),
     permissions: createPermissions(settings, recordCall),
-    push: createPushChannel(serverUrl, connectivity),
+    push: createPushChannel(pushServerUrl, connectivity),
     secrets: createSecretStore(openDatabase('secrets')),
     storage: createKeyValueStorage(openDatabase('storage'), settings),
     uploader: createUploader(httpAdapter, files),

@@ -23,7 +23,7 @@ async function startPhone() {
   const deviceCalls: DeviceCall[] = [];
   const devices = await createBrowserDevices({
     settings,
-    serverUrl,
+    pushServerUrl: window.pageConfig.serverUrl,
     // A recreated database has a new fleet id, so its phone starts as a fresh install.
     storageNamespace: window.pageConfig.fleetId,
     recordCall: call => deviceCalls.push(call),

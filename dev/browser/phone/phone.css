@@ -15,9 +15,9 @@ body,
   background: var(--page);
 }
 
-/* Android's system font. Icons keep theirs, which is an inline style. */
-body :is(#root, div) :is([dir='auto'], input, textarea) {
-  font-family: Roboto, sans-serif;
+/* Android's system font. React Navigation sets the browser's as an inline style. */
+:is([dir='auto'], input, textarea):not([style*='Ionicons']) {
+  font-family: Roboto, sans-serif !important;
 }
 
 /* A phone draws no focus ring around a text field. */
@@ -35,7 +35,7 @@ textarea {
   mix-blend-mode: difference;
 }
 
-body:has([data-torch]:not([aria-hidden='true'] *)) .status-bar {
+body:has([data-torch]:not([aria-hidden='true'] *)) .system-bar {
   mix-blend-mode: normal;
 }
 

@@ -15,12 +15,14 @@ interface Fixtures {
 }
 
 function createPageConfig({
+  serverUrl,
   fleetId,
   apiKey,
   driver,
   vehicle,
 }: TestFleet): PageConfig {
   return {
+    serverUrl,
     fleetId,
     apiKey,
     logins: [{ ...driver, description: 'test driver' }],
