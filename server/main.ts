@@ -1,23 +1,21 @@
 import { pino } from 'pino';
 import { createDirectoryMedia } from './adapters/directory-media.adapter';
+import { createS3Media } from './adapters/s3-media.adapter';
 import { exitWithError } from './fatal-error';
 import { loadEnvironment, parseSettings, type MediaSettings } from './settings';
 import { startServer, type MediaStorage } from './src';
 import { rethrowWithPrefix } from './src/shared/error.util';
 
-async function createMedia(settings: MediaSettings): Promise<MediaStorage> {
-  if ('directory' in settings) {
-    return createDirectoryMedia(settings.directory);
-  }
-  // Imported on demand, because the S3 client is large.
-  const { createS3Media } = await import('./adapters/s3-media.adapter');
-  return createS3Media(settings);
+function createMedia(settings: MediaSettings): MediaStorage {
+  return 'directory' in settings
+    ? createDirectoryMedia(settings.directory)
+    : createS3Media(settings);
 }
 
 async function main() {
   const settings = parseSettings(loadEnvironment());
   const logger = pino({ level: settings.logLevel });
-  const media = await createMedia(settings.media);
+  const media = createMedia(settings.media);
   await media
     .checkAvailability()
     .catch(rethrowWithPrefix('MEDIA_URL: Cannot use the media storage'));

@@ -1,30 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import {
-  access,
-  constants,
-  mkdir,
-  open,
-  rename,
-  rm,
-  writeFile,
-} from 'node:fs/promises';
+import { access, constants, mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaStorage } from '../src';
-
-/** Makes the directory's entries durable; an fsync of a file does not cover its name. */
-async function syncDirectory(directory: string) {
-  const handle = await open(directory, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
+import {
+  createGroupSync,
+  syncDirectory,
+  writeDurableFile,
+} from './durable-file.util';
 
 /** Stores media as files. Several processes may share `rootDirectory`. */
 export function createDirectoryMedia(rootDirectory: string): MediaStorage {
   const root = path.resolve(rootDirectory);
-  const durableDirectories = new Set<string>();
+  const syncByDirectory = new Map<string, () => Promise<void>>();
 
   function resolveKey(key: string): string {
     const filePath = path.join(root, key);
@@ -39,27 +26,29 @@ export function createDirectoryMedia(rootDirectory: string): MediaStorage {
     for (let child = directory; child !== root; child = path.dirname(child)) {
       await syncDirectory(path.dirname(child));
     }
-    durableDirectories.add(directory);
+    const syncEntries = createGroupSync(directory);
+    syncByDirectory.set(directory, syncEntries);
+    return syncEntries;
   }
 
   return {
     async write(key, content) {
       const filePath = resolveKey(key);
       const directory = path.dirname(filePath);
-      if (!durableDirectories.has(directory)) {
-        await createDurableDirectory(directory);
-      }
+      const syncEntries =
+        syncByDirectory.get(directory) ??
+        (await createDurableDirectory(directory));
       const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
       try {
-        await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
+        await writeDurableFile(temporaryPath, content);
         await rename(temporaryPath, filePath);
       } catch (error) {
         // The cause may be that the directory was removed.
-        durableDirectories.delete(directory);
+        syncByDirectory.delete(directory);
         await rm(temporaryPath, { force: true });
         throw error;
       }
-      await syncDirectory(directory);
+      await syncEntries();
     },
 
     async read(key) {

@@ -1,11 +1,11 @@
 import type { Logger } from 'pino';
-import type { AccessTokens } from './auth/access-token';
 import type { LoginThrottle } from './auth/login-throttle';
+import type { PasswordHasher } from './auth/password-hasher';
 import type { Database, Executor } from './database/database';
 import type { EventListener } from './event/event-listener';
-import type { LinkSigner } from './media/link-signer';
 import type { MediaStorage } from './media/media-storage.interface';
 import type { PushSender } from './push/push-sender.interface';
+import type { Signer } from './shared/signer';
 import type { Clock } from './shared/time.util';
 
 /** The dependencies of one running server. */
@@ -17,8 +17,8 @@ export interface Context {
   media: MediaStorage;
   push: PushSender | undefined;
   publicUrl: string;
-  links: LinkSigner;
-  accessTokens: AccessTokens;
+  signer: Signer;
+  passwordHasher: PasswordHasher;
   loginThrottle: LoginThrottle;
   eventListener: EventListener;
   shutdownSignal: AbortSignal;

@@ -1,18 +1,18 @@
 import { setMaxListeners } from 'node:events';
 import type { Server } from 'node:http';
 import { pino, type Logger } from 'pino';
-import { createAccessTokens } from './auth/access-token';
 import { createLoginThrottle } from './auth/login-throttle';
+import { createPasswordHasher } from './auth/password-hasher';
 import type { Context } from './context';
 import { openDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { startEventListener } from './event/event-listener';
-import { createApp } from './http/app';
+import { createApp, mountRoutes } from './http/app';
 import { closeHttp, listenHttp } from './http/http-server';
-import { createLinkSigner } from './media/link-signer';
 import type { MediaStorage } from './media/media-storage.interface';
 import type { PushSender } from './push/push-sender.interface';
 import { createRoutes } from './routes';
+import { createSigner } from './shared/signer';
 import type { Clock } from './shared/time.util';
 import { startWorker } from './worker';
 
@@ -55,7 +55,6 @@ export async function startServer({
   clock = Date,
 }: ServerOptions): Promise<RunningServer> {
   const {
-    tokenSecret,
     host = '127.0.0.1',
     trustedProxies = 'loopback, linklocal, uniquelocal',
   } = settings;
@@ -64,15 +63,17 @@ export async function startServer({
   setMaxListeners(Infinity, shutdown.signal);
   const cleanups: (() => Promise<void>)[] = [];
 
-  async function close() {
+  let closed: Promise<void> | undefined;
+
+  async function runCleanups() {
     shutdown.abort();
-    for (const cleanup of cleanups.splice(0).reverse()) {
+    for (const cleanup of cleanups.reverse()) {
       await cleanup();
     }
   }
+  const close = () => (closed ??= runCleanups());
 
   try {
-    const accessTokens = await createAccessTokens(tokenSecret, clock);
     const database = openDatabase(settings.databaseUrl, logger);
     cleanups.push(() => database.pool.end());
     await migrateDatabase(database, logger);
@@ -80,7 +81,9 @@ export async function startServer({
     const eventListener = startEventListener(database.pool, logger);
     cleanups.push(eventListener.stop);
 
-    const { server, url } = await listenHttp(host, settings.port);
+    // Before the routes, because the default publicUrl depends on the port.
+    const app = createApp(trustedProxies);
+    const { server, url } = await listenHttp(app, host, settings.port);
     cleanups.push(() => closeHttp(server));
 
     const publicUrl = settings.publicUrl ?? url;
@@ -92,13 +95,13 @@ export async function startServer({
       media,
       push,
       publicUrl,
-      links: createLinkSigner(tokenSecret, publicUrl, clock),
-      accessTokens,
+      signer: createSigner(settings.tokenSecret, clock),
+      passwordHasher: createPasswordHasher(),
       loginThrottle: createLoginThrottle(database),
       eventListener,
       shutdownSignal: shutdown.signal,
     };
-    server.on('request', createApp(context, createRoutes(), trustedProxies));
+    mountRoutes(app, context, createRoutes());
 
     const worker = await startWorker(context, database);
     cleanups.push(() => worker.stop());

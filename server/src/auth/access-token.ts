@@ -1,51 +1,17 @@
-import { subtle } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
-import { deriveKey } from '../shared/secret.util';
-import { MINUTE_MS, type Clock } from '../shared/time.util';
+import type { Context } from '../context';
+import { MINUTE_MS } from '../shared/time.util';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
-const ALGORITHM = 'HS256';
+const AUDIENCE = 'driver API';
 
-export interface AccessTokens {
-  sign(sessionId: string): Promise<string>;
-  /** Returns the session id, or undefined if the token is invalid or expired. */
-  verify(token: string): Promise<string | undefined>;
+export function signAccessToken(
+  { signer }: Context,
+  sessionId: string,
+): string {
+  return signer.sign(AUDIENCE, sessionId, ACCESS_TOKEN_LIFETIME_MS);
 }
 
-export async function createAccessTokens(
-  tokenSecret: string,
-  clock: Clock,
-): Promise<AccessTokens> {
-  // jose would import a raw key again on every call.
-  const key = await subtle.importKey(
-    'raw',
-    deriveKey(tokenSecret, 'access token'),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
-
-  return {
-    sign: sessionId =>
-      new SignJWT()
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setSubject(sessionId)
-        .setExpirationTime(new Date(clock.now() + ACCESS_TOKEN_LIFETIME_MS))
-        .sign(key),
-
-    async verify(token) {
-      try {
-        const { payload } = await jwtVerify(token, key, {
-          algorithms: [ALGORITHM],
-          currentDate: new Date(clock.now()),
-        });
-        return payload.sub;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) {
-          return undefined;
-        }
-        throw error;
-      }
-    },
-  };
+/** Returns the session id, or undefined if the token is invalid or expired. */
+export function verifyAccessToken({ signer }: Context, token: string) {
+  return signer.verify(AUDIENCE, token);
 }

@@ -2,7 +2,9 @@ import type { Request } from 'express';
 import type { Context, DriverScope, FleetScope } from '../context';
 import { findFleetIdByKey } from '../fleet/api-key.service';
 import type { AuthKind, ScopesByAuthKind } from '../http/route';
+import { verifyLink } from '../media/signed-link';
 import { ProblemError } from '../shared/problem-error';
+import { verifyAccessToken } from './access-token';
 import { resumeSession } from './session.service';
 
 export function getBearerToken(request: Request): string {
@@ -25,7 +27,7 @@ async function authenticateDriver(
   const { fleetId, driverId, sessionId, mustChangePassword } =
     await resumeSession(
       context,
-      await context.accessTokens.verify(getBearerToken(request)),
+      verifyAccessToken(context, getBearerToken(request)),
     );
   if (mustChangePassword && !allowTemporaryPassword) {
     throw new ProblemError('password_change_required');
@@ -45,7 +47,7 @@ async function authenticateDispatch(
 }
 
 function authenticateLink(context: Context, request: Request): FleetScope {
-  const fleetId = context.links.verify(request.path, request.query);
+  const fleetId = verifyLink(context, request);
   if (!fleetId) {
     throw new ProblemError('link_invalid');
   }

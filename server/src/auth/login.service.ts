@@ -12,7 +12,6 @@ import { runWrite } from '../event/write-transaction';
 import { ProblemError } from '../shared/problem-error';
 import { generateToken, hashToken } from '../shared/secret.util';
 import { toTimestamp } from '../shared/time.util';
-import { hashPassword, verifyPassword } from './password.util';
 import { revokeDriverSessions } from './session.repository';
 import { createLoginResponse } from './session.service';
 import { sessions } from './session.table';
@@ -20,13 +19,16 @@ import { sessions } from './session.table';
 const REFRESH_TOKEN_PREFIX = 'vrr';
 
 function isCurrentPassword(
-  { clock }: Context,
+  { clock, passwordHasher }: Context,
   driver: DriverRow | undefined,
   password: string,
 ): Promise<boolean> {
   const expiresAt = driver?.passwordExpiresAt;
   const isExpired = expiresAt && expiresAt <= toTimestamp(clock.now());
-  return verifyPassword(isExpired ? null : driver?.passwordHash, password);
+  return passwordHasher.verify(
+    isExpired ? null : driver?.passwordHash,
+    password,
+  );
 }
 
 /** Refuses a password that dispatch reset while it was being verified. */
@@ -98,7 +100,7 @@ export async function changePassword(
     throw new ProblemError('password_unchanged');
   }
 
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await scope.passwordHasher.hash(newPassword);
   const refreshToken = generateToken(REFRESH_TOKEN_PREFIX);
   const updatedDriver = await runWrite(scope, async transaction => {
     await lockVerifiedDriver(transaction, driver);

@@ -5,6 +5,7 @@ import { getDriverRow } from '../driver/driver.repository';
 import type { DriverRow } from '../driver/driver.table';
 import { ProblemError } from '../shared/problem-error';
 import { toTimestamp } from '../shared/time.util';
+import { signAccessToken } from './access-token';
 import { findValidSession, matchRefreshToken } from './session.repository';
 import { sessions } from './session.table';
 
@@ -33,13 +34,13 @@ export async function resumeSession(
   return session;
 }
 
-export async function createLoginResponse(
-  { accessTokens }: Context,
+export function createLoginResponse(
+  context: Context,
   driver: DriverRow,
   { sessionId, refreshToken }: { sessionId: string; refreshToken: string },
-): Promise<LoginResponse> {
+): LoginResponse {
   return {
-    accessToken: await accessTokens.sign(sessionId),
+    accessToken: signAccessToken(context, sessionId),
     refreshToken,
     driver,
     mustChangePassword: driver.mustChangePassword,

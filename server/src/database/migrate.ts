@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import type { Logger } from 'pino';
@@ -6,9 +6,7 @@ import { rethrowWithPrefix } from '../shared/error.util';
 import { createWorkerLogger } from '../shared/logger.util';
 import type { Database } from './database';
 
-const MIGRATION_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
+const MIGRATION_DIRECTORY = path.join(__dirname, '../../migrations');
 
 /** An advisory lock serialises the processes that start at the same time. */
 export async function migrateDatabase(

@@ -5,7 +5,7 @@ import type {
 } from '@vanround/contract/dispatch';
 import { eq } from 'drizzle-orm';
 import { clearLoginFailures } from '../auth/login-throttle';
-import { generateTemporaryPassword, hashPassword } from '../auth/password.util';
+import { generateTemporaryPassword } from '../auth/temporary-password.util';
 import { revokeDriverSessions } from '../auth/session.repository';
 import type { FleetScope } from '../context';
 import { hasChanges } from '../database/query.util';
@@ -26,14 +26,14 @@ import { drivers } from './driver.table';
 const TEMPORARY_PASSWORD_LIFETIME_MS = 7 * DAY_MS;
 
 async function generateCredentials(
-  { clock }: FleetScope,
+  { clock, passwordHasher }: FleetScope,
   mustChangePassword: boolean,
 ) {
   const temporaryPassword = generateTemporaryPassword();
   const passwordExpiresAt = mustChangePassword
     ? toTimestamp(clock.now() + TEMPORARY_PASSWORD_LIFETIME_MS)
     : null;
-  const passwordHash = await hashPassword(temporaryPassword);
+  const passwordHash = await passwordHasher.hash(temporaryPassword);
   return {
     storedFields: { passwordHash, passwordExpiresAt, mustChangePassword },
     responseFields: { temporaryPassword, passwordExpiresAt },

@@ -13,37 +13,48 @@ export interface NewEvent {
   recordId: string;
 }
 
-// One statement, because the counter stays locked from here until the commit.
-function prepareAppendEvents(db: Executor) {
-  const fleetId = sql`${sql.placeholder('fleetId')}::uuid`;
-  const types = sql`${sql.placeholder('types')}::text[]`;
-  const counter = db.$with('counter', {}).as(sql`
-    update event_counters
-    set last_event_id = last_event_id + cardinality(${types})
-    where fleet_id = ${fleetId}
-    returning last_event_id - cardinality(${types}) as previous_id`);
-  const inserted = db.$with('inserted', {}).as(sql`
-    insert into events (fleet_id, id, type, record_id, created_at)
-    select ${fleetId}, previous_id + position, type, record_id, ${sql.placeholder('now')}
-    from counter, unnest(${types}, ${sql.placeholder('recordIds')}::uuid[])
-      with ordinality as new_event (type, record_id, position)
-    returning fleet_id, id, type`);
-  const queueWebhook = sql`graphile_worker.add_job(
-    ${WEBHOOK_TASK},
-    json_build_object('webhookId', webhooks.id, 'eventId', inserted.id),
-    priority => case when inserted.type like 'incident.%' then -1 else 1 end)`;
+/**
+ * The CTEs that number and store the rows of a preceding CTE `new_events` (type,
+ * record_id, position from 1), queue their webhooks and notify the streams. The
+ * statement must select from `appended_events`, and takes `fleetId` and `now`.
+ */
+export function createAppendEventsCtes(db: Executor) {
+  const eventCount = sql`(select count(*) from new_events)`;
+  return [
+    db.$with('counter', {}).as(sql`
+      update event_counters set last_event_id = last_event_id + ${eventCount}
+      where fleet_id = ${sql.placeholder('fleetId')} and ${eventCount} > 0
+      returning
+        fleet_id,
+        last_event_id - ${eventCount} as previous_id,
+        pg_notify(${EVENT_CHANNEL}, fleet_id::text)`),
+    db.$with('stored_events', {}).as(sql`
+      insert into events (fleet_id, id, type, record_id, created_at)
+      select fleet_id, previous_id + position, type, record_id, ${sql.placeholder('now')}
+      from counter, new_events
+      returning fleet_id, id, type`),
+    db.$with('appended_events', {}).as(sql`
+      select count(graphile_worker.add_job(
+        ${WEBHOOK_TASK},
+        json_build_object('webhookId', webhooks.id, 'eventId', stored_events.id),
+        priority => case when type like 'incident.%' then -1 else 1 end))
+      from stored_events join webhooks using (fleet_id)`),
+  ];
+}
 
+function prepareAppendEvents(db: Executor) {
+  const types = sql.placeholder('types');
+  const recordIds = sql.placeholder('recordIds');
+  const newEvents = db.$with('new_events', {}).as(sql`
+    select * from unnest(${types}::text[], ${recordIds}::uuid[])
+    with ordinality as new_event (type, record_id, position)`);
   return db
-    .with(counter, inserted)
-    .select({
-      deliveryCount: sql`count(${queueWebhook})`,
-      notification: sql`pg_notify(${EVENT_CHANNEL}, ${fleetId}::text)`,
-    })
-    .from(sql`inserted join webhooks using (fleet_id)`)
+    .with(newEvents, ...createAppendEventsCtes(db))
+    .select({})
+    .from(sql`appended_events`)
     .prepare('append_events');
 }
 
-/** Numbers and stores the events, queues their webhooks and notifies the streams. */
 export async function appendEvents(
   db: Executor,
   fleetId: string,

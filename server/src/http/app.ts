@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from '../context';
+import { rethrowWithPrefix } from '../shared/error.util';
 import { ProblemError } from '../shared/problem-error';
 import { createProblemHandler } from './problem.handler';
 import { createRequestLog } from './request-log.middleware';
@@ -25,16 +26,19 @@ function createSecurityHeaders(publicUrl: string) {
   });
 }
 
-export function createApp(
-  context: Context,
-  routes: Route[],
-  trustedProxies: string,
-): Express {
+export function createApp(trustedProxies: string): Express {
   const app = express();
-  app.set('trust proxy', trustedProxies);
+  try {
+    app.set('trust proxy', trustedProxies);
+  } catch (error) {
+    rethrowWithPrefix('TRUSTED_PROXIES')(error);
+  }
   app.disable('etag');
   app.disable('x-powered-by');
+  return app;
+}
 
+export function mountRoutes(app: Express, context: Context, routes: Route[]) {
   app.use(createRequestLog(context.logger));
   app.use(createSecurityHeaders(context.publicUrl));
   app.use((_request, response, next) => {
@@ -51,5 +55,4 @@ export function createApp(
     });
   });
   app.use(createProblemHandler(context.logger));
-  return app;
 }

@@ -3,25 +3,44 @@ import type {
   DispatchIncident,
   IncidentQuery,
 } from '@vanround/contract/dispatch';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
+import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
-import { matchIds, matchOptional } from '../database/query.util';
+import {
+  createRowPlaceholders,
+  matchIds,
+  matchOptional,
+} from '../database/query.util';
 import { drivers } from '../driver/driver.table';
+import { signLink } from '../media/signed-link';
 import { attachPhotos } from '../photo/photo.repository';
 import { isClockSuspect } from '../shared/time.util';
 import { matchNewestPerVehicle } from '../vehicle/vehicle-history.repository';
 import { vehicles } from '../vehicle/vehicle.table';
-import { incidents } from './incident.table';
+import { incidents, type IncidentRow } from './incident.table';
 
 const RECENT_INCIDENTS_PER_DRIVER = 20;
 const KNOWN_DAMAGE_PER_VEHICLE = 10;
 
-export async function loadIncidents(
-  scope: FleetScope,
-  ids: string[],
-): Promise<DispatchIncident[]> {
-  const rows = await scope.db
+const prepareInsertIncident = (db: Executor) =>
+  db
+    .insert(incidents)
+    .values(createRowPlaceholders(incidents))
+    .onConflictDoNothing()
+    .returning()
+    .prepare('insert_incident');
+
+/** Returns undefined if an incident with this id exists. */
+export async function insertIncident(db: Executor, incident: IncidentRow) {
+  const [inserted] = await db
+    .getPrepared(prepareInsertIncident)
+    .execute(incident);
+  return inserted;
+}
+
+const prepareLoadIncidents = (db: Executor) =>
+  db
     .select({
       ...getTableColumns(incidents),
       driverName: drivers.displayName,
@@ -30,12 +49,27 @@ export async function loadIncidents(
     .from(incidents)
     .innerJoin(drivers, eq(drivers.id, incidents.driverId))
     .innerJoin(vehicles, eq(vehicles.id, incidents.vehicleId))
-    .where(matchIds(incidents, scope, ids));
+    .where(
+      matchIds(
+        incidents,
+        { fleetId: sql.placeholder('fleetId') },
+        sql.placeholder('ids'),
+      ),
+    )
+    .prepare('load_incidents');
+
+export async function loadIncidents(
+  scope: FleetScope,
+  ids: string[],
+): Promise<DispatchIncident[]> {
+  const rows = await scope.db
+    .getPrepared(prepareLoadIncidents)
+    .execute({ fleetId: scope.fleetId, ids });
   const records = await attachPhotos(scope, 'incident', rows);
   return records.map(incident => ({
     ...incident,
     clockSuspect: isClockSuspect(incident.occurredAt, incident.receivedAt),
-    reportUrl: scope.links.sign('report', incident),
+    reportUrl: signLink(scope, 'report', incident.id),
   }));
 }
 

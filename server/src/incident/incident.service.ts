@@ -6,7 +6,7 @@ import { loadOne } from '../database/record-loader';
 import { runWrite } from '../event/write-transaction';
 import { requireFound } from '../shared/problem-error';
 import { assertVehicleExists } from '../vehicle/vehicle.repository';
-import { loadIncidents } from './incident.repository';
+import { insertIncident, loadIncidents } from './incident.repository';
 import { incidents } from './incident.table';
 
 /** Takes an incident for any vehicle of the fleet, whether or not its shift has arrived. */
@@ -14,18 +14,20 @@ export function reportIncident(scope: DriverScope, request: IncidentRequest) {
   return runWrite(scope, async transaction => {
     const { db, fleetId, driverId, now } = transaction;
     await assertVehicleExists(transaction, request.vehicleId);
-    const [inserted] = await db
-      .insert(incidents)
-      .values({
-        ...request,
-        fleetId,
-        driverId,
-        description: request.description || null,
-        pendingPhotoIds: request.photoIds,
-        receivedAt: now,
-      })
-      .onConflictDoNothing()
-      .returning();
+    const inserted = await insertIncident(db, {
+      ...request,
+      fleetId,
+      driverId,
+      shiftId: request.shiftId ?? null,
+      description: request.description || null,
+      lat: request.lat ?? null,
+      lng: request.lng ?? null,
+      accuracyM: request.accuracyM ?? null,
+      state: 'submitted',
+      pendingPhotoIds: request.photoIds,
+      receivedAt: now,
+      acknowledgedAt: null,
+    });
     if (inserted) {
       transaction.emitEvent('incident.reported', inserted.id);
       return inserted;

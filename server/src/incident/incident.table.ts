@@ -41,3 +41,4 @@ export const incidents = pgTable(
     index().on(table.vehicleId, table.receivedAt, table.id),
   ],
 );
+export type IncidentRow = typeof incidents.$inferSelect;

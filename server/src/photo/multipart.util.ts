@@ -29,22 +29,23 @@ export function readMultipartUpload(
   return new Promise((resolve, reject) => {
     const fields: Record<string, string> = {};
     const parser = createParser(request);
+    const rejectMissingFile = () =>
+      reject(
+        new ProblemError('malformed_request', {
+          detail: 'file: Expected a file part',
+        }),
+      );
     parser.on('field', (name, value) => {
       fields[name] = value;
     });
     parser.on('file', (_name, file) => {
       // The stream can fail before anything reads it; its reader still gets the error.
       file.on('error', () => {});
+      parser.off('finish', rejectMissingFile);
       resolve({ fields, file });
     });
     parser.on('error', () => reject(new ProblemError('upload_damaged')));
-    parser.on('finish', () =>
-      reject(
-        new ProblemError('malformed_request', {
-          detail: 'file: Expected a file part',
-        }),
-      ),
-    );
+    parser.on('finish', rejectMissingFile);
     // Unlike pipeline(), pipe() leaves the socket open for the refusal.
     request.pipe(parser);
     finished(request, error => error && parser.destroy(error));

@@ -4,8 +4,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { DriverScope } from '../context';
 import type { Executor } from '../database/database';
-import { createRowPlaceholders } from '../database/query.util';
-import type { Transaction } from '../event/write-transaction';
+import { createRowPlaceholders, getOnlyRow } from '../database/query.util';
+import { createAppendEventsCtes } from '../event/event.repository';
 import { incidents } from '../incident/incident.table';
 import { requireFound } from '../shared/problem-error';
 import { shifts } from '../shift/shift.table';
@@ -24,8 +24,6 @@ function defineOwner(
   { table, completionEvent, eventRecordId }: OwnerDefinition,
 ) {
   return {
-    completionEvent,
-
     prepareFind: (db: Executor) =>
       db
         .select({
@@ -41,7 +39,8 @@ function defineOwner(
         )
         .prepare(`find_${ownerType}_photo_ids`),
 
-    // One statement inserts the photo and takes it off the owner's pending list.
+    // One statement inserts the photo, takes it off the owner's pending list
+    // and emits the event: a transaction would triple the round trips.
     // The owner's row lock makes exactly one of concurrent uploads the last.
     prepareInsert(db: Executor) {
       const inserted = db
@@ -53,18 +52,18 @@ function defineOwner(
             .onConflictDoNothing()
             .returning({ id: photos.id, ownerId: photos.ownerId }),
         );
+      const owner = db.$with('owner', {}).as(sql`
+        update ${table}
+        set pending_photo_ids = array_remove(pending_photo_ids, inserted.id)
+        from inserted where ${table.id} = inserted.owner_id
+        returning ${eventRecordId} as record_id, pending_photo_ids`);
+      const newEvents = db.$with('new_events', {}).as(sql`
+        select ${completionEvent}::text as type, record_id, 1 as position
+        from owner where cardinality(pending_photo_ids) = 0`);
       return db
-        .with(inserted)
-        .update(table)
-        .set({
-          pendingPhotoIds: sql`array_remove(${table.pendingPhotoIds}, ${inserted.id})`,
-        })
-        .from(inserted)
-        .where(eq(table.id, inserted.ownerId))
-        .returning({
-          eventRecordId: sql<string>`${eventRecordId}`,
-          pendingCount: sql<number>`cardinality(${table.pendingPhotoIds})`,
-        })
+        .with(inserted, owner, newEvents, ...createAppendEventsCtes(db))
+        .select({ isInserted: sql<boolean>`exists (select from inserted)` })
+        .from(sql`appended_events`)
         .prepare(`insert_${ownerType}_photo`);
     },
   };
@@ -101,15 +100,12 @@ export async function getPhotoOwner(
 
 /** Returns false if the photo's id, or its angle in the shift, is already taken. */
 export async function insertPhoto(
-  transaction: Transaction,
+  db: Executor,
   photo: PhotoRow,
 ): Promise<boolean> {
-  const { prepareInsert, completionEvent } = OWNERS[photo.ownerType];
-  const [owner] = await transaction.db
-    .getPrepared(prepareInsert)
-    .execute(photo);
-  if (owner?.pendingCount === 0) {
-    transaction.emitEvent(completionEvent, owner.eventRecordId);
-  }
-  return owner !== undefined;
+  const { isInserted } = await db
+    .getPrepared(OWNERS[photo.ownerType].prepareInsert)
+    .execute({ ...photo, now: photo.receivedAt })
+    .then(getOnlyRow);
+  return isInserted;
 }

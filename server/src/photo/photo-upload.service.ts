@@ -6,7 +6,6 @@ import {
   type PhotoFields,
 } from '@vanround/contract';
 import type { DriverScope } from '../context';
-import { runWrite } from '../event/write-transaction';
 import {
   createTooLargeProblem,
   discardRequestBody,
@@ -53,17 +52,15 @@ async function storePhoto(
     .write(storageKey, verifyPhotoContent(file, fields.sha256))
     .catch(throwStorageProblem);
 
-  return runWrite(scope, async transaction => {
-    const photo: PhotoRow = {
-      ...fields,
-      fleetId: scope.fleetId,
-      angle: fields.angle ?? null,
-      takenAt: toTimestamp(fields.takenAt),
-      storageKey,
-      receivedAt: transaction.now,
-    };
-    return (await insertPhoto(transaction, photo)) ? photo : undefined;
-  });
+  const photo: PhotoRow = {
+    ...fields,
+    fleetId: scope.fleetId,
+    angle: fields.angle ?? null,
+    takenAt: toTimestamp(fields.takenAt),
+    storageKey,
+    receivedAt: toTimestamp(scope.clock.now()),
+  };
+  return (await insertPhoto(scope.db, photo)) ? photo : undefined;
 }
 
 /** Returns the stored photo that `fields` repeats. A stored photo is never replaced. */

@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { matchAny, matchId } from '../database/query.util';
+import { signLink } from '../media/signed-link';
 import { indexById } from '../shared/collection.util';
 import { requireFound } from '../shared/problem-error';
 import { photos, type PhotoRow } from './photo.table';
@@ -43,10 +44,10 @@ export function listPhotos(
 /** Adds to each owner its uploaded `photos`, with signed links, in `photoIds` order. */
 export async function attachPhotos<
   Owner extends { id: string; photoIds: string[] },
->({ db, links }: FleetScope, ownerType: PhotoOwnerType, owners: Owner[]) {
+>(scope: FleetScope, ownerType: PhotoOwnerType, owners: Owner[]) {
   const rowsById = indexById(
     await listPhotos(
-      db,
+      scope.db,
       ownerType,
       owners.map(owner => owner.id),
     ),
@@ -58,7 +59,10 @@ export async function attachPhotos<
     for (const photoId of owner.photoIds) {
       const row = rowsById.get(photoId);
       if (row?.ownerId === owner.id) {
-        uploaded.push({ ...toPhoto(row), url: links.sign('photo', row) });
+        uploaded.push({
+          ...toPhoto(row),
+          url: signLink(scope, 'photo', photoId),
+        });
       } else {
         pendingPhotoIds.push(photoId);
       }

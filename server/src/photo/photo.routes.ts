@@ -3,7 +3,7 @@ import { photoFieldsSchema, photoSchema } from '@vanround/contract';
 import type { Response } from 'express';
 import type { FleetScope } from '../context';
 import { defineRoute } from '../http/route';
-import { SIGNED_LINKS } from '../media/link-signer';
+import { SIGNED_LINKS } from '../media/signed-link';
 import { throwStorageProblem } from '../media/storage-problem.util';
 import { receivePhoto } from './photo-upload.service';
 import { getPhotoRow } from './photo.repository';

@@ -1,5 +1,5 @@
 import { defineRoute } from '../http/route';
-import { SIGNED_LINKS } from '../media/link-signer';
+import { SIGNED_LINKS } from '../media/signed-link';
 import { renderIncidentReport } from './report.service';
 
 export const reportRoutes = [

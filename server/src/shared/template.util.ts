@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { Eta } from 'eta';
 
-const TEMPLATE_DIRECTORY = fileURLToPath(
-  new URL('../../templates', import.meta.url),
-);
+const TEMPLATE_DIRECTORY = path.join(__dirname, '../../templates');
 
 /** Renders `server/templates/NAME.eta`. Eta escapes every `<%= %>` value. */
 export function renderTemplate(name: string, data: object): string {

@@ -4,6 +4,7 @@ import type { SQL } from 'drizzle-orm';
 import type { FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { matchAny, matchId, matchIds } from '../database/query.util';
+import { signLink } from '../media/signed-link';
 import { attachPhotos } from '../photo/photo.repository';
 import { groupBy } from '../shared/collection.util';
 import { requireFound } from '../shared/problem-error';
@@ -75,7 +76,9 @@ async function listDispatchProofs(
     photoId: proof.photoIds[0] ?? null,
     photo: proof.photos[0] ?? null,
     signatureUrl:
-      proof.kind === 'signature' ? scope.links.sign('signature', proof) : null,
+      proof.kind === 'signature'
+        ? signLink(scope, 'signature', proof.id)
+        : null,
   }));
 }
 

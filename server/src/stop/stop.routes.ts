@@ -2,7 +2,7 @@ import { stopChangeRequestSchema, stopSchema } from '@vanround/contract';
 import { dispatchStopSchema } from '@vanround/contract/dispatch';
 import { loadOne } from '../database/record-loader';
 import { defineRoute } from '../http/route';
-import { SIGNED_LINKS } from '../media/link-signer';
+import { SIGNED_LINKS } from '../media/signed-link';
 import { getSignatureSvg, loadStops } from './stop.repository';
 import { changeStopStatus } from './stop.service';
 

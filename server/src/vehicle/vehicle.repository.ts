@@ -4,7 +4,7 @@ import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
-import { matchId, matchIds } from '../database/query.util';
+import { matchIds } from '../database/query.util';
 import { requireFound } from '../shared/problem-error';
 import { OPEN_END, shifts } from '../shift/shift.table';
 import { assignments, vehicles } from './vehicle.table';
@@ -71,6 +71,11 @@ export async function listAssignments({ db, driverId }: DriverScope) {
     .orderBy(assignments.vehicleId);
 }
 
+const isRequestedVehicle = and(
+  eq(vehicles.id, sql.placeholder('id')),
+  eq(vehicles.fleetId, sql.placeholder('fleetId')),
+);
+
 function prepareLockVehicle(db: Executor) {
   const assignment = db
     .select()
@@ -87,12 +92,7 @@ function prepareLockVehicle(db: Executor) {
       isAssignedToCaller: exists(assignment).mapWith(Boolean),
     })
     .from(vehicles)
-    .where(
-      and(
-        eq(vehicles.id, sql.placeholder('id')),
-        eq(vehicles.fleetId, sql.placeholder('fleetId')),
-      ),
-    )
+    .where(isRequestedVehicle)
     .for('no key update')
     .prepare('lock_vehicle');
 }
@@ -107,10 +107,19 @@ export async function lockVehicle(
   return requireFound(vehicle, `vehicle id ${id}`);
 }
 
-export async function assertVehicleExists(scope: FleetScope, id: string) {
-  const [vehicle] = await scope.db
+const prepareFindVehicleId = (db: Executor) =>
+  db
     .select({ id: vehicles.id })
     .from(vehicles)
-    .where(matchId(vehicles, scope, id));
+    .where(isRequestedVehicle)
+    .prepare('find_vehicle_id');
+
+export async function assertVehicleExists(
+  { db, fleetId }: FleetScope,
+  id: string,
+) {
+  const [vehicle] = await db
+    .getPrepared(prepareFindVehicleId)
+    .execute({ id, fleetId });
   requireFound(vehicle, `vehicle id ${id}`);
 }

@@ -29,7 +29,7 @@ export function runEntryPoint(
   }>(resolve => {
     const child = execFile(
       process.execPath,
-      ['--import', 'tsx', `server/${entryPoint}.ts`, ...args],
+      ['--require', 'tsx/cjs', `server/${entryPoint}.ts`, ...args],
       createSpawnOptions(environment),
       (_error, stdout, stderr) =>
         resolve({ exitCode: child.exitCode, stdout, stderr }),
@@ -44,7 +44,7 @@ export async function spawnServer(
   scriptPath: string,
   environment: Environment,
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', scriptPath], {
     ...createSpawnOptions(environment),
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,7 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import type { CreateFleetRequest } from '@vanround/contract/dispatch';
 import { pino, type Logger } from 'pino';
-import type { Clock, PushSender, ServerSettings } from '../../../server/src';
+import {
+  createFleet,
+  startServer,
+  withDatabase,
+  type Clock,
+  type PushSender,
+  type ServerSettings,
+} from '../../../server/src';
 import { createApiClient } from './api-client';
 import { createMemoryMedia } from './memory-media';
 import { createRecordingPush } from './recording-push';
@@ -20,10 +27,6 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts a server in this process, on a free port and a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  // The server is ESM only. A static import would break these helpers in the
-  // runners that compile to CommonJS (Jest, Playwright), which use createDeployment().
-  const { createFleet, startServer, withDatabase } =
-    await import('../../../server/src');
   const database = await createTestDatabase();
   const media = createMemoryMedia();
   const push = createRecordingPush();
