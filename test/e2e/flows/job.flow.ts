@@ -52,9 +52,11 @@ export async function arriveAtFirstStop(phone: Phone, fleet: TestFleet) {
   return { job, stop };
 }
 
-export async function addSignature(phone: Phone) {
+export async function addSignature(phone: Phone, strokeCount = 1) {
   await phone.tapButton('Add signature');
-  await phone.drawSignature();
+  for (let index = 0; index < strokeCount; index++) {
+    await phone.drawSignature();
+  }
   await phone.tapButton('Save signature');
   await expect(phone.getButton('Remove signature')).toBeVisible();
 }

@@ -20,13 +20,24 @@ export function tapSheetButton(phone: Phone, name: string) {
     .click();
 }
 
-/** Taps one position twice, with time between the taps for the screen to change. */
-export async function doubleTap(target: Locator) {
-  await target.click();
-  const { mouse } = target.page();
-  await target.page().waitForTimeout(150);
-  await mouse.down();
-  await mouse.up();
+/** Taps `button`, and taps the same position again as soon as another screen has replaced it. */
+export async function doubleTap(button: Locator) {
+  await button.click({ trial: true });
+  await button.evaluate(async element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const tapCenter = () =>
+      (
+        document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement
+      ).click();
+    await new Promise<void>(resolve => {
+      const observer = new MutationObserver(
+        () => element.isConnected || resolve(),
+      );
+      observer.observe(document.body, { childList: true, subtree: true });
+      tapCenter();
+    });
+    tapCenter();
+  });
 }
 
 export async function signOut(phone: Phone) {

@@ -6,7 +6,7 @@ import { selectSnapshot } from '../../sync/store/snapshot.slice';
 import type { SyncState } from '../../sync/store/sync-store.interface';
 import { rankReminders, type ReminderLimit } from '../utils/reminder.util';
 
-/** The vehicle's reminders, most urgent first. Each has the texts of its limits, nearest first. */
+/** The vehicle's reminders, most urgent first. */
 export function useReminders(vehicle: Vehicle, today: string) {
   const { t } = useTranslation();
   const { formatDayAndMonth, formatFullDate } = useFormatters();
@@ -35,8 +35,14 @@ export function useReminders(vehicle: Vehicle, today: string) {
   const reminders = allReminders.filter(
     ({ vehicleId }) => vehicleId === vehicle.id,
   );
-  return rankReminders(reminders, today, vehicle.mileageKm).map(reminder => ({
-    ...reminder,
-    limitTexts: reminder.limits.map(describeLimit),
-  }));
+  return rankReminders(reminders, today, vehicle.mileageKm).map(reminder => {
+    const [first, second] = reminder.limits.map(describeLimit);
+    const hasTwoOpenLimits = second && reminder.status !== 'overdue';
+    return {
+      ...reminder,
+      dueText: hasTwoOpenLimits
+        ? t('vehicle.reminder.eitherLimit', { first, second })
+        : first,
+    };
+  });
 }

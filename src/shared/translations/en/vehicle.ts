@@ -23,6 +23,7 @@ export const vehicle = {
     dueOnDate: 'on {{date}}',
     overdueByKm: '{{km, number}} km overdue',
     overdueSinceDate: 'was due on {{date}}',
+    eitherLimit: '{{first}} or {{second}}',
     summary: '{{kind}} {{due}}',
     status: { overdue: 'Overdue', upcoming: 'Upcoming', scheduled: 'Later' },
   },

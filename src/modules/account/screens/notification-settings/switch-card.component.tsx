@@ -1,11 +1,16 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Card,
+  Icon,
   SummaryRow,
   Touchable,
   type SummaryRowProps,
 } from '../../../../shared/components';
-import { FIXED_COLORS, useColors } from '../../../../shared/theme/theme';
+import {
+  createStylesHook,
+  RADIUS,
+  useColors,
+} from '../../../../shared/theme/theme';
 
 interface SwitchCardProps extends Pick<
   SummaryRowProps,
@@ -15,9 +20,10 @@ interface SwitchCardProps extends Pick<
   onChange(isOn: boolean): void;
 }
 
-/** The whole card is the control, because a bare switch is too small for gloves. */
+/** The whole card is the control, for gloves. A native `Switch` inside it would be a second, nested one. */
 export function SwitchCard({ isOn, onChange, ...rowProps }: SwitchCardProps) {
   const colors = useColors();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -28,20 +34,34 @@ export function SwitchCard({ isOn, onChange, ...rowProps }: SwitchCardProps) {
         <View style={styles.text}>
           <SummaryRow {...rowProps} />
         </View>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            thumbColor={FIXED_COLORS.white}
-            trackColor={{ true: colors.brand.text, false: colors.fieldBorder }}
-          />
+        <View style={[styles.track, isOn && styles.activeTrack]}>
+          <View style={styles.thumb}>
+            {isOn && (
+              <Icon name="checkmark" color={colors.brand.text} size={16} />
+            )}
+          </View>
         </View>
       </Card>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
-});
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.fieldBorder,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.brand.text },
+  thumb: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.card,
+  },
+}));

@@ -32,11 +32,11 @@ export function ReminderList({
           title={t('vehicle.reminder.none')}
         />
       )}
-      {reminders.map(({ id, kind, status, limitTexts }) => (
+      {reminders.map(({ id, kind, status, dueText }) => (
         <SummaryRow
           key={id}
           title={kind}
-          subtitle={limitTexts.join('\n')}
+          subtitle={dueText}
           accessory={
             <Pill
               {...STATUS_PILLS[status]}

@@ -38,7 +38,7 @@ export function VehicleCard({
           nextReminder
             ? t('vehicle.reminder.summary', {
                 kind: nextReminder.kind,
-                due: nextReminder.limitTexts[0],
+                due: nextReminder.dueText,
               })
             : t('vehicle.reminder.none')
         }
