@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+import type { Phone } from '../support/phone';
+
+export function chooseOption(phone: Phone, name: string) {
+  return phone.screen.getByRole('radio', { name }).click();
+}
+
+/** Starts on Home during a shift, whose vehicle is preselected. */
+export async function openDamageCamera(phone: Phone, type = 'Scratch or dent') {
+  await phone.tapButton('Report damage');
+  await chooseOption(phone, type);
+}
+
+export async function takeDamagePhotos(phone: Phone, photoCount: number) {
+  for (let takenCount = 1; takenCount <= photoCount; takenCount++) {
+    await phone.tapButton('Take photo');
+    await expect(
+      phone.getText(`Photo ${takenCount + 1} of up to 10`),
+    ).toBeVisible();
+  }
+}
+
+export async function openDamageReview(phone: Phone, photoCount = 1) {
+  await openDamageCamera(phone);
+  await takeDamagePhotos(phone, photoCount);
+  await phone.tapButton('Next');
+}
+
+/** Leaves the app on the confirmation. */
+export async function reportDamage(phone: Phone, photoCount = 1) {
+  await openDamageReview(phone, photoCount);
+  await phone.tapButton('Submit report');
+  await expect(phone.getText(/^Report (saved|sent)$/)).toBeVisible();
+}

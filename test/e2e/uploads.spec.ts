@@ -1,0 +1,104 @@
+import { signInOnShift } from './flows/check-in.flow';
+import { reportDamage } from './flows/incident.flow';
+import { getSyncIndicator, waitUntilSynced } from './flows/sync.flow';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ phone, fleet }) => {
+  await signInOnShift(phone, fleet);
+  await phone.setAirplaneMode(true);
+  await reportDamage(phone);
+  await expect(phone.getText('Location added')).toBeVisible();
+  await phone.tapButton('Done');
+});
+
+test.describe('the uploads screen', () => {
+  test.beforeEach(({ phone }) => getSyncIndicator(phone).click());
+
+  test('lists each unsent item with its last error and next try', async ({
+    phone,
+  }) => {
+    await expect(phone.getText('Damage report')).toBeVisible();
+    await expect(phone.getText('Damage photo')).toBeVisible();
+    await expect(phone.getText('Last try: No connection')).toBeVisible();
+    await expect(phone.getText(/^Next try at \d\d:\d\d$/)).toBeVisible();
+    await expect(phone.getText(/^Last sync: /)).toBeVisible();
+  });
+
+  test('names a Wi-Fi login page, and sends on "Send now" once it is gone', async ({
+    phone,
+    page,
+  }) => {
+    await page.route('**/api/**', route =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>Log in</h1>' }),
+    );
+    await phone.setAirplaneMode(false);
+    await expect(phone.getText(/This Wi-Fi may need a login/)).toBeVisible();
+    // With the clock stopped, no backoff elapses, so only the button can cause the retry.
+    await page.clock.setFixedTime(Date.now());
+    await page.unrouteAll();
+
+    await phone.tapButton('Send now');
+
+    await expect(phone.getText('Everything is sent')).toBeVisible();
+  });
+
+  test('discards a photo that lost its file only after a confirmation', async ({
+    phone,
+    fleet,
+  }) => {
+    const [photoPath] = await phone.listFilePaths();
+    await phone.deleteFile(photoPath);
+    await phone.setAirplaneMode(false);
+    await expect(
+      phone.getText('Not sent: The photo is no longer on this phone'),
+    ).toBeVisible();
+
+    await phone.tapButton('Discard');
+    await phone.tapButton('Discard for good');
+
+    await expect(phone.getText('Everything is sent')).toBeVisible();
+    expect(await fleet.dispatch.list('/incidents')).toMatchObject([
+      { pendingPhotoIds: [expect.any(String)] },
+    ]);
+  });
+});
+
+test('a corrupt snapshot shows a way forward that keeps the outbox', async ({
+  phone,
+  fleet,
+}) => {
+  await phone.writeStorage({
+    [`driver/${fleet.driver.id}/snapshot`]: '{"data":',
+  });
+  await phone.restartApp();
+  await expect(phone.getText('Some saved data is damaged')).toBeVisible();
+  await phone.setAirplaneMode(false);
+
+  await phone.tapButton('Continue with the rest');
+
+  await waitUntilSynced(phone);
+  expect(await fleet.dispatch.list('/incidents')).toMatchObject([
+    { pendingPhotoIds: [] },
+  ]);
+});
+
+test('a crash in a screen shows a way back and keeps the outbox', async ({
+  phone,
+  fleet,
+}) => {
+  await phone.screen.evaluate(() => {
+    window.simulator.devices.PhotoCamera = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await phone.tapButton('Report damage');
+  await phone.screen.getByRole('radio', { name: 'Glass' }).click();
+
+  await phone.tapButton('Back to Home');
+
+  await phone.setAirplaneMode(false);
+  await waitUntilSynced(phone);
+  expect(await fleet.dispatch.list('/incidents')).toMatchObject([
+    { pendingPhotoIds: [] },
+  ]);
+});
