@@ -11,14 +11,15 @@ const phoneRef = createRef<HTMLIFrameElement>();
 createRoot(document.getElementById('root')!).render(
   <main className="page">
     <ControlPanel settings={createSettingsStore()} phoneRef={phoneRef} />
-    <iframe
-      ref={phoneRef}
-      className="phone"
-      name="phone"
-      title="Phone"
-      src="/phone.html"
-      allow="camera"
-    />
+    <div className="phone">
+      <iframe
+        ref={phoneRef}
+        name="phone"
+        title="Phone"
+        src="/phone.html"
+        allow="camera"
+      />
+    </div>
     <QueryClientProvider client={new QueryClient()}>
       <Desk />
     </QueryClientProvider>

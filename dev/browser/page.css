@@ -57,10 +57,20 @@ fieldset {
   box-sizing: content-box;
   width: 360px;
   height: clamp(568px, 100dvh - 50px, 780px);
-  border: 9px solid var(--text);
+  padding: 9px;
   border-radius: 38px;
-  background: var(--page) padding-box;
+  background: var(--text);
   box-shadow: 0 12px 32px rgb(15 23 42 / 0.22);
+
+  iframe {
+    width: 100%;
+    height: 100%;
+    border: 0;
+    background: var(--page);
+    /* Without a mask, headless Chromium leaves part of the bottom corners square. */
+    mask: linear-gradient(black 0 0);
+    border-radius: 29px;
+  }
 }
 
 @media (width < 1160px) {

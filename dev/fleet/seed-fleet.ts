@@ -33,6 +33,8 @@ async function addVehicles(fleet: FleetClient): Promise<VehiclesByPlate> {
         model,
         mileageKm,
         tuvValidUntil: getFleetDate(tuvDayOffset),
+        // Constant, so that a chosen or printed label outlives the database.
+        qrCode: `SAMPLE-${plate.replace(' ', '-')}`,
       }),
     ]),
   );

@@ -1,4 +1,8 @@
-import { bootstrapSchema, type Bootstrap } from '@vanround/contract';
+import {
+  bootstrapSchema,
+  loginResponseSchema,
+  type Bootstrap,
+} from '@vanround/contract';
 import type { AxiosAdapter } from 'axios';
 import type { SettingsStore } from '../simulator/settings.store';
 
@@ -13,27 +17,41 @@ function findUsableVehicle({ assignments, openShift, vehicles }: Bootstrap) {
     .find(({ status }) => status === 'available');
 }
 
-/** Reads passing bootstrap responses, so that the camera shows a van of the signed-in driver. */
+function updateSceneVehicle(settings: SettingsStore, responseBody: unknown) {
+  const bootstrap = bootstrapSchema.safeParse(responseBody).data;
+  const login = loginResponseSchema.safeParse(responseBody).data;
+  const driverId = (bootstrap ?? login)?.driver.id;
+  if (!driverId) {
+    return;
+  }
+  // The write below stores every setting, and the panel's storage event may still be queued.
+  settings.persist.rehydrate();
+  const { sceneVehiclesByDriverId } = settings.getState();
+  // A returning driver's bootstrap can be a 304, so a login restores their last van.
+  const sceneVehicle = bootstrap
+    ? findUsableVehicle(bootstrap)
+    : sceneVehiclesByDriverId[driverId];
+  if (sceneVehicle) {
+    settings.setState({
+      sceneVehicle,
+      sceneVehiclesByDriverId: {
+        ...sceneVehiclesByDriverId,
+        [driverId]: sceneVehicle,
+      },
+    });
+  }
+}
+
+/** Reads the app's responses, so that the camera shows a van of the signed-in driver. */
 export function trackSceneVehicle(
   adapter: AxiosAdapter,
   settings: SettingsStore,
 ): AxiosAdapter {
   return async config => {
     const response = await adapter(config);
-    const isJson = String(response.headers['content-type']).includes('json');
-    if (
-      config.url?.endsWith('/me/bootstrap') &&
-      response.status === 200 &&
-      isJson
-    ) {
-      const { data: bootstrap } = bootstrapSchema.safeParse(
-        JSON.parse(response.data),
-      );
-      const vehicle = bootstrap && findUsableVehicle(bootstrap);
-      if (vehicle) {
-        settings.setState({ sceneVehicle: vehicle });
-      }
-    }
+    // A body that is not JSON is for the app to handle.
+    const body = await new Response(response.data).json().catch(() => null);
+    updateSceneVehicle(settings, body);
     return response;
   };
 }

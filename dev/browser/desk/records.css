@@ -95,7 +95,8 @@
     display: block;
     width: 100%;
     height: 100%;
-    object-fit: cover;
+    background: var(--text);
+    object-fit: contain;
   }
 
   img + span {

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@vanround/contract';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { PermissionName, Position } from '../../../src/core/devices';
 import type { CameraSource, SceneQuality } from '../camera/camera-source';
@@ -24,9 +24,10 @@ export interface Settings {
   sceneQuality: SceneQuality;
   /** The van in the drawn scenes and on the automatic label. */
   sceneVehicle: SceneVehicle;
+  sceneVehiclesByDriverId: Record<string, SceneVehicle>;
 }
 
-export type SettingsStore = StoreApi<Settings>;
+export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 const DEFAULT_SETTINGS: Settings = {
   isAirplaneModeOn: false,
@@ -36,10 +37,11 @@ const DEFAULT_SETTINGS: Settings = {
   cameraSource: { kind: 'automatic' },
   sceneQuality: 'good',
   sceneVehicle: { plate: 'HH-NL 1', qrCode: 'UNASSIGNED', mileageKm: 0 },
+  sceneVehiclesByDriverId: {},
 };
 
 /** The control panel and the phone each create a store; localStorage keeps them equal. */
-export function createSettingsStore(): SettingsStore {
+export function createSettingsStore() {
   const store = createStore<Settings>()(
     persist(() => DEFAULT_SETTINGS, { name: STORAGE_KEY }),
   );
