@@ -2,23 +2,26 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { pino } from 'pino';
 import { build, preview, type Plugin } from 'vite';
 import { startApiServer } from '../../../dev/api-server';
 import { dropDatabase, ensureDatabase } from '../../../dev/database';
 import { FLEET_DETAILS } from '../../../dev/fleet/fleet-client';
 import { runService } from '../../../dev/run-service';
 import { createViteConfig } from '../../../dev/vite-config';
-import { createFleet, withDatabase } from '../../../server/src';
+import { createFleet } from '../../../server/src';
+import {
+  openDatabase,
+  type Database,
+} from '../../../server/src/database/database';
 import { CREATE_FLEET_PATH } from './test-fleet';
 
-function createFleetEndpoint(databaseUrl: string, serverUrl: string): Plugin {
+function createFleetEndpoint(database: Database, serverUrl: string): Plugin {
   return {
     name: 'fleet-endpoint',
     configurePreviewServer({ middlewares }) {
       middlewares.use(CREATE_FLEET_PATH, (_request, response, next) => {
-        withDatabase(databaseUrl, database =>
-          createFleet(database, FLEET_DETAILS),
-        ).then(
+        createFleet(database, FLEET_DETAILS).then(
           access => response.end(JSON.stringify({ ...access, serverUrl })),
           next,
         );
@@ -49,6 +52,8 @@ runService(async addCleanup => {
   const mediaDirectory = path.join(runDirectory, 'media');
   const api = await startApiServer({ databaseUrl, mediaDirectory, port: 0 });
   addCleanup(api.close);
+  const database = openDatabase(databaseUrl, pino({ level: 'silent' }));
+  addCleanup(() => database.pool.end());
 
   const config = createViteConfig('production', api.url);
   config.build = { ...config.build, outDir: path.join(runDirectory, 'page') };
@@ -56,7 +61,7 @@ runService(async addCleanup => {
   await build({ ...config, logLevel: 'error' });
   const pageServer = await preview({
     ...config,
-    plugins: [disableCompression, createFleetEndpoint(databaseUrl, api.url)],
+    plugins: [disableCompression, createFleetEndpoint(database, api.url)],
     preview: { port: 0 },
   });
   addCleanup(() => pageServer.close());
