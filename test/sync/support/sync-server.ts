@@ -10,6 +10,13 @@ export async function startSyncServer() {
   const server = await startTestServer({
     clock: { now: () => time.getTime() },
   });
+  // No test crashes PostgreSQL, so commits need not wait for the disk. Only new connections get the setting.
+  const databaseName = new URL(server.database.url).pathname.slice(1);
+  await server.database.query(
+    `alter database ${databaseName} set synchronous_commit = off`,
+  );
+  await server.restart();
+
   const runSerially = createSerialQueue();
   return {
     ...server,

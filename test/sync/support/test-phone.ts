@@ -1,4 +1,5 @@
 import type { LoginRequest } from '@vanround/contract';
+import type { SessionState } from '../../../src/core/auth/session.store';
 import { selectOutboxItems } from '../../../src/modules/sync/store/outbox.slice';
 import {
   createRuntime,
@@ -84,6 +85,8 @@ export function createTestPhone(time: VirtualTime, serverUrl: string) {
     getPhase,
     getContext,
     getState,
+    readStoredTokens: (): SessionState['tokensByDriverId'] =>
+      JSON.parse(hardware.disk.secrets.get('sessions')!).tokensByDriverId,
     getOutboxItems: () => selectOutboxItems(getState()),
     scheduleKill: (...args: Parameters<AppProcess['scheduleKill']>) =>
       getApp().process.scheduleKill(...args),

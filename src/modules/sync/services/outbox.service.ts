@@ -3,6 +3,7 @@ import { createSerialQueue, ignoreError } from '../../../core/utils/async.util';
 import type {
   DriverOutboxItem,
   DriverWrite,
+  WriteReceipt,
 } from '../interfaces/driver-write.interface';
 import type { SyncDependencies } from '../interfaces/sync-dependencies.interface';
 import { createOutboxRepository } from '../repositories/outbox.repository';
@@ -24,7 +25,7 @@ const MAX_HOLD_MS = 15_000;
 /** The only path of a driver's writes. It keeps Redux, the storage and the engine in step. */
 export function createOutboxService(
   dependencies: SyncDependencies,
-  onDelivered: (item: DriverOutboxItem) => void,
+  onDelivered: (item: DriverOutboxItem, receipt: WriteReceipt) => void,
 ) {
   const { driverId, devices, store } = dependencies;
   const repository = createOutboxRepository(devices.storage, driverId);
@@ -57,7 +58,7 @@ export function createOutboxService(
       completeItem(item, receipt) {
         store.dispatch(itemDelivered({ item, receipt }));
         pruneItems([item]);
-        onDelivered(item);
+        onDelivered(item, receipt);
       },
     },
   });

@@ -3,13 +3,24 @@ import { z } from 'zod';
 import { postLogout } from '../../../core/auth/auth.repository';
 import type { SessionStore } from '../../../core/auth/session.store';
 import { createSerialQueue, ignoreError } from '../../../core/utils/async.util';
-import type { DriverOutboxItem } from '../interfaces/driver-write.interface';
+import type {
+  DriverOutboxItem,
+  WriteKind,
+  WriteReceipt,
+} from '../interfaces/driver-write.interface';
 import type { SyncDependencies } from '../interfaces/sync-dependencies.interface';
 import { selectOutboxItems, selectUnsentCount } from '../store/outbox.slice';
 import { selectPushSettings } from '../store/push-settings.slice';
 import { snapshotCleared } from '../store/snapshot.slice';
 import { createOutboxService } from './outbox.service';
 import { createSnapshotService } from './snapshot.service';
+
+/** Their answers lack the vehicle, whose status or mileage they change. */
+const KINDS_THAT_CHANGE_VEHICLE: WriteKind[] = [
+  'checkIn',
+  'checkOut',
+  'mileage',
+];
 
 /** Coordinates one driver's outbox, snapshot, device report and final logout. */
 export function createSyncService(
@@ -26,18 +37,34 @@ export function createSyncService(
   const runSerially = createSerialQueue();
   const isSignedIn = () => sessions.getSignedInDriverId() === driverId;
   let didLastRefreshFail = false;
+  let isSnapshotOutdated = false;
+  let reportedUnsentCount: number | null = null;
 
-  function handleDelivery({ write, lane }: DriverOutboxItem): void {
-    const changesSnapshot =
-      write.kind !== 'photo' || write.body.ownerType === 'incident';
-    if (changesSnapshot) {
+  function handleDelivery(
+    { write, lane }: DriverOutboxItem,
+    { conflictCode }: WriteReceipt,
+  ): void {
+    if (write.kind !== 'photo' || write.body.ownerType === 'incident') {
       snapshots.invalidateRequestsInFlight();
     }
-    const isLaneEmpty = !selectOutboxItems(store.getState()).some(
+    if (conflictCode || KINDS_THAT_CHANGE_VEHICLE.includes(write.kind)) {
+      isSnapshotOutdated = true;
+    }
+    const isLaneDrained = !selectOutboxItems(store.getState()).some(
       item => item.lane === lane && item.status !== 'parked',
     );
-    if (isLaneEmpty) {
+    if (isLaneDrained) {
+      handleDrainedLane();
+    }
+  }
+
+  /** A stop that is sent at once costs one request: its answer is already in the snapshot. */
+  function handleDrainedLane(): void {
+    if (isSnapshotOutdated || didLastRefreshFail || !isSignedIn()) {
+      isSnapshotOutdated = false;
       pollServer();
+    } else if (reportedUnsentCount !== selectUnsentCount(store.getState())) {
+      reportDevice();
     }
   }
 
@@ -54,6 +81,7 @@ export function createSyncService(
       notifications,
       unsentCount: selectUnsentCount(store.getState()),
     };
+    reportedUnsentCount = body.unsentCount;
     // The result is not needed, since every poll repeats the report.
     await http.sendJson({
       method: 'POST',
