@@ -324,6 +324,7 @@ CREATE INDEX "shifts_vehicle_id_effective_start_at_id_index" ON "shifts" USING b
 CREATE INDEX "shifts_driver_id_effective_end_at_index" ON "shifts" USING btree ("driver_id","effective_end_at");--> statement-breakpoint
 CREATE INDEX "shifts_vehicle_id_effective_end_at_index" ON "shifts" USING btree ("vehicle_id","effective_end_at");--> statement-breakpoint
 CREATE INDEX "shifts_active_index" ON "shifts" USING btree ("fleet_id","effective_start_at","id") WHERE "shifts"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "shifts_active_vehicle_index" ON "shifts" USING btree ("vehicle_id") WHERE "shifts"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "shifts_review_index" ON "shifts" USING btree ("fleet_id","effective_start_at","id") WHERE "shifts"."review_reason" is not null;--> statement-breakpoint
 CREATE INDEX "proofs_stop_id_index" ON "proofs" USING btree ("stop_id");--> statement-breakpoint
 CREATE INDEX "stops_job_id_sequence_index" ON "stops" USING btree ("job_id","sequence");--> statement-breakpoint

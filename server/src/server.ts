@@ -103,8 +103,7 @@ export async function startServer({
     };
     mountRoutes(app, context, createRoutes());
 
-    const worker = await startWorker(context, database);
-    cleanups.push(() => worker.stop());
+    cleanups.push(startWorker(context, settings.databaseUrl));
     return { url, httpServer: server, close };
   } catch (error) {
     await close();

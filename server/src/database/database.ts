@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { serializeError } from '../shared/error.util';
 import { addDefaultUser } from './database-url.util';
 
-const POOL_SIZE = 12;
+const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Runs queries, either on the pool or inside one transaction. */
@@ -40,11 +40,15 @@ function createExecutor(client: pg.Pool | pg.PoolClient): Executor {
   return db;
 }
 
-function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  size: number,
+  logger: Logger,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: addDefaultUser(databaseUrl),
     application_name: 'vanround',
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
@@ -63,7 +67,7 @@ function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, POOL_SIZE, logger);
   const executors = new WeakMap<pg.PoolClient, Executor>();
 
   return {

@@ -1,11 +1,8 @@
 import { EventEmitter, once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { serializeError } from '../shared/error.util';
+import { superviseTask } from '../shared/supervisor';
 import { EVENT_CHANNEL } from './event.repository';
-
-const RECONNECT_DELAY_MS = 1_000;
 
 export interface EventListener {
   /** Calls `onChange` when the fleet may have new events. Returns the unsubscriber. */
@@ -19,10 +16,8 @@ export function startEventListener(
   logger: Logger,
 ): EventListener {
   const subscribers = new EventEmitter().setMaxListeners(Infinity);
-  const stopController = new AbortController();
-  const { signal } = stopController;
 
-  async function listenUntilDisconnected() {
+  async function listenUntilDisconnected(signal: AbortSignal) {
     const client = await pool.connect();
     try {
       client.on('notification', ({ payload = '' }) =>
@@ -37,29 +32,11 @@ export function startEventListener(
     }
   }
 
-  async function listenUntilStopped() {
-    while (!signal.aborted) {
-      try {
-        await listenUntilDisconnected();
-      } catch (error) {
-        logger.debug(
-          { error: serializeError(error) },
-          'Event listener disconnected',
-        );
-        await sleep(RECONNECT_DELAY_MS, undefined, { signal }).catch(() => {});
-      }
-    }
-  }
-
-  const stopped = listenUntilStopped();
   return {
     subscribe(fleetId, onChange) {
       subscribers.on(fleetId, onChange);
       return () => subscribers.off(fleetId, onChange);
     },
-    stop() {
-      stopController.abort();
-      return stopped;
-    },
+    stop: superviseTask('The event listener', logger, listenUntilDisconnected),
   };
 }

@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-const UNLOGGED_PATHS = ['/health', '/ready'];
+const UNLOGGED_PATHS = ['/health', '/ready', '/ready/media'];
 
 /**
  * Logs the route's pattern and never the URL, headers, address or body, so a

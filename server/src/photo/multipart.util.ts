@@ -32,7 +32,7 @@ export function readMultipartUpload(
     const rejectMissingFile = () =>
       reject(
         new ProblemError('malformed_request', {
-          detail: 'file: Expected a file part',
+          detail: 'file: Expected a file part after the text fields',
         }),
       );
     parser.on('field', (name, value) => {
@@ -42,7 +42,11 @@ export function readMultipartUpload(
       // The stream can fail before anything reads it; its reader still gets the error.
       file.on('error', () => {});
       parser.off('finish', rejectMissingFile);
-      resolve({ fields, file });
+      if (Object.keys(fields).length === 0) {
+        rejectMissingFile();
+      } else {
+        resolve({ fields, file });
+      }
     });
     parser.on('error', () => reject(new ProblemError('upload_damaged')));
     parser.on('finish', rejectMissingFile);

@@ -50,6 +50,9 @@ export const shifts = pgTable(
     index('shifts_active_index')
       .on(table.fleetId, table.effectiveStartAt, table.id)
       .where(sql`${table.state} = 'active'`),
+    index('shifts_active_vehicle_index')
+      .on(table.vehicleId)
+      .where(sql`${table.state} = 'active'`),
     index('shifts_review_index')
       .on(table.fleetId, table.effectiveStartAt, table.id)
       .where(isNotNull(table.reviewReason)),

@@ -1,46 +1,66 @@
 import type { AssignedVehicle, Vehicle } from '@vanround/contract';
 import type { VehicleQuery } from '@vanround/contract/dispatch';
-import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  getTableColumns,
+  isNull,
+  not,
+  sql,
+} from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
 import { matchIds } from '../database/query.util';
 import { requireFound } from '../shared/problem-error';
-import { OPEN_END, shifts } from '../shift/shift.table';
+import { shifts } from '../shift/shift.table';
 import { assignments, vehicles } from './vehicle.table';
 
 /** The drivers whose active shift holds the vehicle. A flagged shift holds none. */
-function selectHolderIds(db: Executor) {
-  const holders = db
+function selectHolders({ db }: FleetScope) {
+  return db
     .select({ driverId: shifts.driverId })
     .from(shifts)
     .where(
       and(
         eq(shifts.vehicleId, vehicles.id),
-        eq(shifts.effectiveEndAt, OPEN_END),
+        eq(shifts.state, 'active'),
         isNull(shifts.reviewReason),
       ),
     );
-  return sql<string[]>`array${holders}`;
 }
 
-function selectStatus(db: Executor) {
-  return sql<Vehicle['status']>`case
-    when ${vehicles.isOutOfService} then 'out_of_service'
-    when cardinality(${selectHolderIds(db)}) > 0 then 'in_use'
-    else 'available' end`;
+function getStatus(vehicle: {
+  isOutOfService: boolean;
+  holderIds: string[];
+}): Vehicle['status'] {
+  if (vehicle.isOutOfService) {
+    return 'out_of_service';
+  }
+  return vehicle.holderIds.length > 0 ? 'in_use' : 'available';
+}
+
+function matchStatus(scope: FleetScope, status: Vehicle['status']) {
+  const isInService = eq(vehicles.isOutOfService, false);
+  const isHeld = exists(selectHolders(scope));
+  return {
+    out_of_service: not(isInService),
+    in_use: and(isInService, isHeld),
+    available: and(isInService, not(isHeld)),
+  }[status];
 }
 
 export async function loadVehicles(scope: FleetScope, ids: string[]) {
-  return scope.db
+  const rows = await scope.db
     .select({
       ...getTableColumns(vehicles),
-      status: selectStatus(scope.db),
-      holderIds: selectHolderIds(scope.db),
+      holderIds: sql<string[]>`array${selectHolders(scope)}`,
     })
     .from(vehicles)
     .where(matchIds(vehicles, scope, ids))
     .orderBy(vehicles.plate, vehicles.id);
+  return rows.map(row => ({ ...row, status: getStatus(row) }));
 }
 
 export async function loadVehiclesForDriver(
@@ -58,7 +78,7 @@ export function listVehicles(scope: FleetScope, query: VehicleQuery) {
   return listPage(scope, query, {
     table: vehicles,
     timeColumn: vehicles.createdAt,
-    filters: [query.status && eq(selectStatus(scope.db), query.status)],
+    filters: [query.status && matchStatus(scope, query.status)],
     load: loadVehicles,
   });
 }
