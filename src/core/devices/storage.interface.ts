@@ -6,7 +6,7 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** Both methods reject while an iPhone is locked. */
+/** Both methods reject on an iPhone that has not been unlocked since it started. */
 export interface SecretStore {
   getSecret(key: string): Promise<string | null>;
   setSecret(key: string, value: string): Promise<void>;

@@ -5,6 +5,7 @@ import {
   AppText,
   Banner,
   Button,
+  DoubleTapGuard,
   Card,
   Icon,
   LinkCard,
@@ -123,11 +124,13 @@ export function IncidentStatusScreen({
   return (
     <Screen
       footer={
-        <Button
-          isMainAction
-          label={t('common.done')}
-          onPress={navigation.goBack}
-        />
+        <DoubleTapGuard>
+          <Button
+            isMainAction
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </DoubleTapGuard>
       }
     >
       {report ? (

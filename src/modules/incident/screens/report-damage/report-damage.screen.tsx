@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, LeaveDraftSheet, Sheet } from '../../../../shared/components';
+import {
+  Button,
+  DoubleTapGuard,
+  LeaveDraftSheet,
+  Sheet,
+} from '../../../../shared/components';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
 import { PhotoViewer } from '../../../photo/components/photo-viewer.component';
 import { CameraStep } from './camera-step.component';
@@ -32,12 +37,14 @@ function CurrentStep({ viewModel }: { viewModel: ReportDamageViewModel }) {
           })}
           onBack={viewModel.goBack}
         >
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('photo.remove')}
-            onPress={() => viewModel.removePhoto(step.photo)}
-          />
+          <DoubleTapGuard>
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('photo.remove')}
+              onPress={() => viewModel.removePhoto(step.photo)}
+            />
+          </DoubleTapGuard>
         </PhotoViewer>
       );
   }
@@ -57,12 +64,14 @@ export function ReportDamageScreen(props: StackScreenProps<'ReportDamage'>) {
           closeLabel={t('incident.draft.continue')}
           onClose={viewModel.closeSheet}
         >
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('incident.draft.startOver')}
-            onPress={viewModel.startOver}
-          />
+          <DoubleTapGuard>
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('incident.draft.startOver')}
+              onPress={viewModel.startOver}
+            />
+          </DoubleTapGuard>
         </Sheet>
       )}
       {sheet === 'leave' && (

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import {
   Banner,
   Button,
+  DoubleTapGuard,
   isNoteValid,
   LinkCard,
   NoteField,
@@ -45,14 +46,16 @@ export function ReviewStep({
         />
       }
       footer={
-        <Button
-          isMainAction
-          icon="paper-plane"
-          label={t('incident.submit')}
-          isDisabled={!canSubmit}
-          isBusy={viewModel.isSubmitting}
-          onPress={() => viewModel.submitReport(draft)}
-        />
+        <DoubleTapGuard>
+          <Button
+            isMainAction
+            icon="paper-plane"
+            label={t('incident.submit')}
+            isDisabled={!canSubmit}
+            isBusy={viewModel.isSubmitting}
+            onPress={() => viewModel.submitReport(draft)}
+          />
+        </DoubleTapGuard>
       }
     >
       {draft.type === 'collision' && <EmergencyCallButton />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DoubleTapGuard,
   ListScreen,
   MessageView,
   ScreenHeader,
@@ -77,12 +78,14 @@ export function UploadsScreen({ navigation }: StackScreenProps<'Uploads'>) {
           message={t('sync.uploads.discardMessage')}
           onClose={() => viewModel.setItemToDiscard(null)}
         >
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('sync.uploads.discardConfirm')}
-            onPress={() => viewModel.discardItem(itemToDiscard)}
-          />
+          <DoubleTapGuard>
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('sync.uploads.discardConfirm')}
+              onPress={() => viewModel.discardItem(itemToDiscard)}
+            />
+          </DoubleTapGuard>
         </Sheet>
       )}
     </>

@@ -1,0 +1,166 @@
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import axios from 'axios';
+import { BackHandler, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import { createNativeDevices } from '../../src/native/create-native-devices';
+import { createRuntime } from '../../src/store/create-runtime';
+import { createSceneJpeg } from '../photo/synthetic-photo';
+import { createDeployment } from '../server/helpers/server-process';
+import { connectTestFleet } from '../server/helpers/test-fleet';
+import { phone, setPlatform } from './fakes/phone';
+import { initializeSkia } from './fakes/skia';
+import { showCodes } from './fakes/vision-camera';
+
+const ANGLE_TITLES = [
+  'Front',
+  'Back',
+  'Left side',
+  'Right side',
+  'Dashboard',
+  'Cargo area',
+];
+
+let deployment, serverUrl, fleet, vehicle;
+let backListeners: (() => boolean | null | undefined)[] = [];
+
+async function pressButton(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await waitFor(() => expect(isBehindDoubleTapGuard(control)).toBe(false));
+  await userEvent.press(control);
+}
+
+function isBehindDoubleTapGuard(element): boolean {
+  return (
+    element !== null &&
+    (StyleSheet.flatten(element.props.style)?.pointerEvents === 'box-only' ||
+      isBehindDoubleTapGuard(element.parent))
+  );
+}
+
+/** As on Android, the listener that was added last is asked first. */
+async function pressHardwareBack() {
+  await act(async () =>
+    [...backListeners].reverse().some(listener => listener()),
+  );
+}
+
+function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+async function takeCheckInPhotos(titles: string[]) {
+  await pressButton('Start shift');
+  await screen.findByRole('switch', { name: 'Torch' });
+  await act(async () => showCodes({ type: 'qr', value: vehicle.qrCode }));
+  for (const title of titles) {
+    await findHeading(title);
+    await pressButton('Take photo');
+  }
+}
+
+beforeAll(async () => {
+  await initializeSkia();
+  deployment = await createDeployment();
+  serverUrl = (await deployment.startServer()).url;
+  fleet = connectTestFleet(serverUrl, await deployment.createFleet());
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_event, listener) => {
+      backListeners.push(listener);
+      return {
+        remove: () =>
+          (backListeners = backListeners.filter(other => other !== listener)),
+      };
+    });
+});
+
+afterAll(() => deployment.close());
+
+beforeEach(async () => {
+  setPlatform('android');
+  phone.captureContent = await createSceneJpeg({ shortSide: 1080 });
+  vehicle = await fleet.createVehicle();
+  const driver = await fleet.createDriver({ vehicleIds: [vehicle.id] });
+  // Jest has no XMLHttpRequest.
+  const devices = {
+    ...createNativeDevices({ serverUrl, hasMapsKey: false, push: null }),
+    httpAdapter: axios.getAdapter('fetch', {}),
+  };
+  render(
+    <App devices={devices} runtime={createRuntime({ devices, serverUrl })} />,
+    { wrapper: SafeAreaProvider },
+  );
+
+  await userEvent.paste(
+    await screen.findByLabelText('Username'),
+    driver.username,
+  );
+  await userEvent.paste(screen.getByLabelText('Password'), driver.password);
+  await pressButton('Sign in');
+});
+
+it('takes a check-in and a damage report through the native adapters to dispatch', async () => {
+  await takeCheckInPhotos(ANGLE_TITLES);
+  await findHeading('Check-in');
+  await pressButton('Start shift');
+  await screen.findByText(/^On shift since/);
+
+  await pressButton('Report damage');
+  await pressButton(/Glass/, 'radio');
+  await pressButton('Take photo');
+  await pressButton('Next');
+  await pressButton('Submit report');
+  await pressButton('Done');
+  await screen.findByText('Synced');
+
+  const [incident] = (
+    await fleet.api.get(`/dispatch/incidents?vehicleId=${vehicle.id}`)
+  ).body.items;
+  expect(incident).toMatchObject({
+    type: 'glass',
+    lat: 53.55,
+    lng: 9.99,
+    photos: [{ height: 1080 }],
+  });
+  expect(
+    (await fleet.getRecord('shifts', incident.shiftId)).photos,
+  ).toHaveLength(6);
+});
+
+describe("Android's back button", () => {
+  it('leaves the scanner without a question', async () => {
+    await pressButton('Start shift');
+    await findHeading('Scan the van');
+
+    await pressHardwareBack();
+
+    expect(await findHeading('Home')).toBeOnTheScreen();
+  });
+
+  it('asks before leaving a check-in that has a photo', async () => {
+    await takeCheckInPhotos(['Front']);
+    await findHeading('Back');
+
+    await pressHardwareBack();
+
+    expect(await screen.findByText('Leave the check-in?')).toBeOnTheScreen();
+  });
+
+  it('goes back one step in a damage report', async () => {
+    await pressButton('Report damage');
+    await pressButton(new RegExp(vehicle.plate), 'radio');
+    await pressButton(/Glass/, 'radio');
+    await findHeading('The damage');
+
+    await pressHardwareBack();
+
+    expect(await findHeading('What happened?')).toBeOnTheScreen();
+  });
+});
