@@ -30,12 +30,12 @@
   }
 
   circle {
-    stroke: white;
-    stroke-width: 2.5;
+    fill: white;
+    stroke-width: 4;
   }
 
   text {
-    fill: white;
+    fill: black;
     font: 700 13px Roboto;
     text-anchor: middle;
     dominant-baseline: central;

@@ -25,7 +25,7 @@ export function RouteMap({ markers, lineColor, onMarkerPress }: RouteMapProps) {
             transform={`translate(${x} ${y})`}
             onClick={() => onMarkerPress(id)}
           >
-            <circle r={14} fill={color} />
+            <circle r={13} stroke={color} />
             <text>{label}</text>
           </g>
         ))}
