@@ -23,6 +23,9 @@ const SCENES = {
     <g fill="#aaa" stroke="#181818" stroke-width="12">
       <circle cx="100" cy="222" r="19"/><circle cx="305" cy="222" r="19"/>
     </g>`,
+  plainWindow: `
+    <rect width="400" height="300" fill="#ececea"/>
+    <rect x="80" y="40" width="220" height="110" rx="12" fill="#26323c" transform="rotate(4)"/>`,
   whitePanel: `
     <rect width="400" height="300" fill="#ececea"/>
     <g fill="none" stroke="#c4c4c2" stroke-width="0.8">

@@ -79,6 +79,7 @@ describe('blur', () => {
   it.each<[string, SyntheticPhotoOptions]>([
     ['a slightly soft photo', { defocusSigma: 0.75 }],
     ['a dim, noisy photo', DIM_AND_NOISY],
+    ['sharp outlines without any texture', { scene: 'plainWindow' }],
     ['a white panel with faint seams', { scene: 'whitePanel' }],
   ])('passes %s', async (_name, options) => {
     expect((await assessScene(options)).verdict).toBe('pass');

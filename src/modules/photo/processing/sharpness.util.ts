@@ -7,14 +7,19 @@ const DOWNSCALE_COMPENSATION = 0.5;
 
 const TILES_PER_SHORT_SIDE = 8;
 const BEST_TILE_COUNT = 4;
+const MEDIUM_STEP = 2;
 const COARSE_STEP = 4;
 /** The coarse step plus the smoothing kernel's radius. */
 const MARGIN = COARSE_STEP + 1;
 /** Keeps the ratio of a tile without contrast near zero. In squared luma levels. */
 const MIN_CONTRAST_FLOOR = 10;
 const CONTRAST_FLOOR_PER_NOISE = 15;
+/** The edge ratio is more sensitive to noise, so it counts only for high-contrast tiles. */
+const EDGE_CONTRAST_FLOOR = 100;
+/** Converts the edge ratio to the scale of the detail ratio. */
+const EDGE_WEIGHT = 0.32;
 /** A diagonal step is longer than an axial one, so the same blur yields a higher ratio. */
-const DIAGONAL_WEIGHT = 0.75;
+const DIAGONAL_DETAIL_WEIGHT = 0.75;
 
 /** Noise is estimated from the flattest tiles, and capped for photos that have none. */
 const NOISE_QUANTILE = 0.1;
@@ -31,9 +36,10 @@ interface Tile {
   size: number;
 }
 
-/** Mean squared second differences, at a step of 1 px and of `COARSE_STEP` px. */
+/** Mean squared second differences, at steps of 1, `MEDIUM_STEP` and `COARSE_STEP` px. */
 interface TileEnergy {
   fine: number;
+  medium: number;
   coarse: number;
 }
 
@@ -78,8 +84,10 @@ function measureTileEnergy(
   { left, top, size }: Tile,
   stride: number,
 ): TileEnergy {
+  const mediumStride = MEDIUM_STEP * stride;
   const coarseStride = COARSE_STEP * stride;
   let fineSum = 0;
+  let mediumSum = 0;
   let coarseSum = 0;
   let sampleCount = 0;
   for (let row = top; row < top + size; row++) {
@@ -93,14 +101,21 @@ function measureTileEnergy(
     ) {
       const center = 2 * values[index]!;
       const fine = values[index - stride]! + values[index + stride]! - center;
+      const medium =
+        values[index - mediumStride]! + values[index + mediumStride]! - center;
       const coarse =
         values[index - coarseStride]! + values[index + coarseStride]! - center;
       fineSum += fine * fine;
+      mediumSum += medium * medium;
       coarseSum += coarse * coarse;
       sampleCount++;
     }
   }
-  return { fine: fineSum / sampleCount, coarse: coarseSum / sampleCount };
+  return {
+    fine: fineSum / sampleCount,
+    medium: mediumSum / sampleCount,
+    coarse: coarseSum / sampleCount,
+  };
 }
 
 function estimateNoiseEnergy(energies: TileEnergy[]): number {
@@ -110,21 +125,31 @@ function estimateNoiseEnergy(energies: TileEnergy[]): number {
 }
 
 /**
- * Blur removes fine energy before coarse energy, while contrast scales both alike. Only the best
- * tiles count, so plain bodywork or a defocused background does not lower the score.
+ * Blur removes fine energy first, while contrast scales all energies alike. The detail ratio
+ * responds to texture and thin lines. The edge ratio responds to the outlines of plain areas, such
+ * as a window in a white panel, whose detail ratio is low even in perfect focus.
  */
-function scoreDirection(energies: TileEnergy[]): number {
-  const noiseEnergy = estimateNoiseEnergy(energies);
+function scoreTile(
+  { fine, medium, coarse }: TileEnergy,
+  noiseEnergy: number,
+  detailWeight: number,
+): number {
+  const signal = Math.max(0, fine - noiseEnergy);
   const contrastFloor =
     MIN_CONTRAST_FLOOR + CONTRAST_FLOOR_PER_NOISE * noiseEnergy;
-  const bestRatios = energies
-    .map(
-      ({ fine, coarse }) =>
-        Math.max(0, fine - noiseEnergy) / (coarse + contrastFloor),
-    )
+  const detailRatio = signal / (coarse + contrastFloor);
+  const edgeRatio = signal / (medium + EDGE_CONTRAST_FLOOR);
+  return Math.max(detailWeight * detailRatio, EDGE_WEIGHT * edgeRatio);
+}
+
+/** Only the best tiles count, so plain bodywork or a defocused background costs nothing. */
+function scoreDirection(energies: TileEnergy[], detailWeight: number): number {
+  const noiseEnergy = estimateNoiseEnergy(energies);
+  const bestScores = energies
+    .map(energy => scoreTile(energy, noiseEnergy, detailWeight))
     .sort((a, b) => b - a)
     .slice(0, BEST_TILE_COUNT);
-  return bestRatios.reduce((sum, ratio) => sum + ratio) / BEST_TILE_COUNT;
+  return bestScores.reduce((sum, ratio) => sum + ratio) / BEST_TILE_COUNT;
 }
 
 /**
@@ -144,14 +169,15 @@ export function calculateSharpness(
     values: smoothValues(smoothValues(values, 1, variance), width, variance),
   };
   const tiles = createTiles(thumbnail);
-  const scoreStride = (stride: number) =>
+  const scoreStride = (stride: number, detailWeight = 1) =>
     scoreDirection(
       tiles.map(tile => measureTileEnergy(smoothed, tile, stride)),
+      detailWeight,
     );
   return Math.min(
     scoreStride(1),
     scoreStride(width),
-    DIAGONAL_WEIGHT * scoreStride(width - 1),
-    DIAGONAL_WEIGHT * scoreStride(width + 1),
+    scoreStride(width - 1, DIAGONAL_DETAIL_WEIGHT),
+    scoreStride(width + 1, DIAGONAL_DETAIL_WEIGHT),
   );
 }
