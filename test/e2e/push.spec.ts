@@ -1,6 +1,7 @@
 import type { DispatchDriver } from '@vanround/contract/dispatch';
 import { randomUUID } from 'node:crypto';
-import { getCard, getTab, signOut } from './flows/navigation.flow';
+import { getCard, getTab } from './flows/navigation.flow';
+import { signOut, waitUntilStored } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import type { TestFleet } from './support/test-fleet';
@@ -127,9 +128,7 @@ test('the permission is requested only after the first sign-in', async ({
     'requestPermission:notifications',
   ]);
 
-  await expect
-    .poll(async () => Object.values(await phone.readStorage()).join())
-    .toContain('"wasPermissionRequested":"true"');
+  await waitUntilStored(phone, String.raw`wasPermissionRequested\":\"true`);
   await phone.restartApp();
   await getTab(phone, 'Account').click();
   expect(await phone.getDeviceCalls()).toEqual([]);

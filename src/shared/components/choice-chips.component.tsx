@@ -52,7 +52,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: SPACING.card,
     borderRadius: RADIUS.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
   selectedChip: {

@@ -13,13 +13,6 @@ export function getCard(phone: Phone, text: string) {
   return phone.screen.getByRole('button', { name: text });
 }
 
-export function tapSheetButton(phone: Phone, name: string) {
-  return phone.screen
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-}
-
 /** Taps `button`, and taps the same position again as soon as another screen has replaced it. */
 export async function doubleTap(button: Locator) {
   await button.click({ trial: true });
@@ -38,10 +31,4 @@ export async function doubleTap(button: Locator) {
     });
     tapCenter();
   });
-}
-
-export async function signOut(phone: Phone) {
-  await getTab(phone, 'Account').click();
-  await phone.tapButton('Sign out');
-  await tapSheetButton(phone, 'Sign out');
 }

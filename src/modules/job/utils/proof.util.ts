@@ -4,13 +4,10 @@ import {
   proofRequestSchema,
   type ProofRequest,
 } from '@vanround/contract';
+import { measureInkLength } from './signature.util';
 
 /** In points. A tap or a brush of the glove draws less, and initials draw more. */
 const MIN_INK_LENGTH = 40;
-
-// The pad draws each curve segment as its own path: "M start C control control end".
-const SEGMENT_PATTERN =
-  /d="M ([-\d.]+),([-\d.]+) C \S+ \S+ ([-\d.]+),([-\d.]+)"/g;
 
 /** A proof whose content is part of the stop change. A photo's content is a file. */
 export type InlineProof = Exclude<ProofRequest, { kind: 'photo' }>;
@@ -21,18 +18,6 @@ export type ProofRefusal =
   | 'signature_too_large'
   | 'barcode_invalid'
   | 'barcode_repeated';
-
-function measureInkLength(signatureSvg: string): number {
-  let length = 0;
-  for (const match of signatureSvg.matchAll(SEGMENT_PATTERN)) {
-    const [, startX, startY, endX, endY] = match;
-    length += Math.hypot(
-      Number(endX) - Number(startX),
-      Number(endY) - Number(startY),
-    );
-  }
-  return length;
-}
 
 export function findProofRefusal(
   proof: InlineProof,

@@ -11,7 +11,7 @@ export const job = {
   stopCount_other: '{{count}} stops',
   progress_one: '{{finished}} of {{count}} stop done',
   progress_other: '{{finished}} of {{count}} stops done',
-  offline: 'No connection. Your work is saved and sent later.',
+  offline: 'No connection. Your work is saved and will be sent later.',
   period: { today: 'Today', upcoming: 'Upcoming', overdue: 'Overdue' },
   status: {
     assigned: 'Assigned',

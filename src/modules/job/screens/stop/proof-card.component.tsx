@@ -1,7 +1,6 @@
 import type { ProofKind, ProofRequest, ProofSummary } from '@vanround/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import {
   AppText,
   Card,
@@ -12,6 +11,7 @@ import {
 import { useColors } from '../../../../shared/theme/theme';
 import { DraftPhotoImage } from '../../../photo/components/draft-photo-image.component';
 import { useJobTime } from '../../hooks/use-job-time.hook';
+import { SignaturePreview } from './signature-preview.component';
 import { useStopStyles } from './stop.style';
 
 export const PROOF_ICONS: Record<ProofKind, IconName> = {
@@ -45,11 +45,7 @@ function ProofPreview({ proof }: { proof: ProofRequest }) {
         />
       );
     case 'signature':
-      return (
-        <View aria-hidden style={styles.signature}>
-          <SvgXml xml={proof.signatureSvg} width="100%" height="100%" />
-        </View>
-      );
+      return <SignaturePreview svg={proof.signatureSvg} />;
     case 'barcode':
       return <AppText numberOfLines={4}>{proof.barcodeValue}</AppText>;
   }
