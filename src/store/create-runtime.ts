@@ -63,16 +63,19 @@ export function createRuntime(options: RuntimeOptions) {
   }
 
   function observeConnectivity(): void {
-    let isInitialReport = true;
+    let wasConnected: boolean | undefined;
     devices.connectivity.subscribe(isConnected => {
       if (!isConnected) {
         registry
           .getRunningContexts()
           .forEach(({ store }) => store.dispatch(reachabilityObserved(false)));
-      } else if (!isInitialReport) {
+      } else if (wasConnected === false) {
         syncAllDrivers();
+      } else if (wasConnected) {
+        // Possibly another network, which justifies a retry but no second bootstrap.
+        runForEachDriver(({ outbox }) => outbox.drainOutbox());
       }
-      isInitialReport = false;
+      wasConnected = isConnected;
     });
   }
 

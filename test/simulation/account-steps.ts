@@ -32,10 +32,11 @@ export async function requestDeletion(session: DriverSession): Promise<void> {
   }
 }
 
-/** The next driver signs in at their first step. On an unshared phone, that is the same driver. */
+/** On an unshared phone, the same driver signs in again. */
 export async function switchDriver({ phone }: StepInput): Promise<void> {
   if (await ensureSignedIn(phone)) {
     await phone.signOut();
   }
   passToNextDriver(phone);
+  await ensureSignedIn(phone);
 }

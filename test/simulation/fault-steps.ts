@@ -51,8 +51,8 @@ function defineRequestFault(
 function defineDiskFault(...operations: DiskOperation[]): FaultStep {
   return ({ phone, choices }, countFault) =>
     phone.disk.injectFailure(pickOption(operations, choices[0]), {
-      count: 1 + (choices[1] % 6),
-      skipCount: choices[2] % 8,
+      count: pickOption([1, 2, 4, 12], choices[1]),
+      skipCount: pickOption([0, 0, 1, 1, 2, 3, 5, 9], choices[2]),
       onFailure: countFault,
     });
 }

@@ -130,6 +130,8 @@ export async function runScenario(
   scenario: Scenario,
 ): Promise<RunResult> {
   const simulation = await createSimulation(server);
+  // Sign-in needs a link, so an early outage would otherwise leave nothing to lose.
+  await ensureSignedIn(simulation.phones[0]!);
   for (const step of scenario) {
     await runStep(simulation, step);
   }

@@ -4,7 +4,7 @@ import { createTestPhone, type TestPhone } from '../sync/support/test-phone';
 import { createLedger } from './ledger';
 
 /** The first phone is shared. */
-export const DRIVER_COUNTS_BY_PHONE = [2, 1];
+const DRIVER_COUNTS_BY_PHONE = [2, 1];
 
 export interface SimulatedPhone extends TestPhone {
   /** The first driver holds the phone. */

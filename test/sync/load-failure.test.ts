@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { STORE_VERSION } from '../../src/core/storage/store-format';
 import type { LoadFailure } from '../../src/modules/sync/interfaces/load-failure.interface';
-import { DAY_MS } from '../server';
+import { DAY_MS, MINUTE_MS } from '../server';
 import { reportIncident } from './support/driver-actions';
 import { test as baseTest, expectReceivedWithPhotos } from './support/fixtures';
 import type { TestPhone } from './support/test-phone';
@@ -53,6 +53,19 @@ describe.each([
     await phone.openApp();
     phone.disk.clearFaults();
     await phone.callRuntime(runtime => runtime.retryLoad());
+    await expectReceivedWithPhotos(fleet, incident);
+  });
+
+  test('the app retries by itself within a minute', async ({
+    phone,
+    fleet,
+    incident,
+    time,
+  }) => {
+    phone.disk.injectFailure(operation);
+    await phone.openApp();
+    phone.disk.clearFaults();
+    await time.advanceBy(MINUTE_MS);
     await expectReceivedWithPhotos(fleet, incident);
   });
 

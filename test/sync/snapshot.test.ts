@@ -113,3 +113,16 @@ test('an unchanged snapshot is confirmed by its ETag and keeps its identity', as
   expect(selectSnapshot(phone.getState())).toBe(snapshot);
   expect(Date.parse(selectLastSyncAt(phone.getState())!)).toBe(time.getTime());
 });
+
+test('a changed snapshot keeps the identity of its unchanged records', async ({
+  phone,
+  fleet,
+  driver,
+  time,
+}) => {
+  const { vehicles, tips } = selectSnapshot(phone.getState());
+  await fleet.sendTip(driver.id);
+  await time.advanceBy(MINUTE_MS);
+  expect(selectSnapshot(phone.getState()).tips).not.toBe(tips);
+  expect(selectSnapshot(phone.getState()).vehicles).toBe(vehicles);
+});

@@ -45,7 +45,7 @@ export function createOutboxEngine<Write, Receipt>({
   transport,
   clock,
 }: EngineOptions<Write, Receipt>) {
-  let isRunning = false;
+  let isStopped = false;
   const lanes = LANES.map((name): LaneState => ({
     name,
     attempt: null,
@@ -55,7 +55,7 @@ export function createOutboxEngine<Write, Receipt>({
 
   function scheduleLane(lane: LaneState): void {
     lane.cancelTimer?.();
-    if (!isRunning || lane.attempt) {
+    if (isStopped || lane.attempt) {
       return;
     }
     const nowMs = clock.getTime();
@@ -144,9 +144,9 @@ export function createOutboxEngine<Write, Receipt>({
   return {
     resumeLanes,
 
-    /** Starts the engine if it is stopped, and skips every backoff. A hold still applies. */
+    /** Restarts the engine if it is stopped, and skips every backoff. A hold still applies. */
     sendAllNow(): void {
-      isRunning = true;
+      isStopped = false;
       const delayedIds = queue
         .getItems()
         .filter(item => item.status === 'queued' && item.nextAttemptAtMs > 0)
@@ -165,7 +165,7 @@ export function createOutboxEngine<Write, Receipt>({
 
     /** Attempts that are in flight still finish. */
     stopSending(): void {
-      isRunning = false;
+      isStopped = true;
       lanes.forEach(lane => lane.cancelTimer?.());
     },
 

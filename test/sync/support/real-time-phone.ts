@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LoginRequest } from '@vanround/contract';
 import { createRuntime } from '../../../src/store/create-runtime';

@@ -1,5 +1,8 @@
+import { pino } from 'pino';
+import { createFleet } from '../../../server/src';
+import { openDatabase } from '../../../server/src/database/database';
 import { createSerialQueue } from '../../../src/core/utils/async.util';
-import { hashContent, startTestServer } from '../../server';
+import { connectTestFleet, hashContent, startTestServer } from '../../server';
 import { createVirtualTime } from '../fakes/virtual-time';
 
 export type SyncServer = Awaited<ReturnType<typeof startSyncServer>>;
@@ -17,6 +20,7 @@ export async function startSyncServer() {
   );
   await server.restart();
 
+  const database = openDatabase(server.database.url, pino({ level: 'silent' }));
   const runSerially = createSerialQueue();
   return {
     ...server,
@@ -24,6 +28,17 @@ export async function startSyncServer() {
     restart: () => runSerially(server.restart),
     /** Returns a new timeline without timers, which the server follows from now on. */
     resetTime: () => (time = createVirtualTime()),
+
+    /** Reuses a connection, since the simulation creates a fleet for each run. */
+    async createFleet() {
+      const request = { name: 'Test Fleet', timeZone: 'Europe/Berlin' };
+      return connectTestFleet(server.url, await createFleet(database, request));
+    },
+
+    async close() {
+      await database.pool.end();
+      await server.close();
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { bootstrapSchema } from '@vanround/contract';
 import { isServerAnswer } from '../../../core/http/api-result';
 import { getLocalTimestamp } from '../../../core/utils/timestamp.util';
@@ -47,9 +48,12 @@ export function createSnapshotService(
     }
     lastAppliedRequest = requestNumber;
     if (result.data) {
-      store.dispatch(
-        snapshotReceived({ data: result.data, etag: result.etag ?? null }),
+      // Unchanged records keep their identity, so a refresh renders only the rows that changed.
+      const data = replaceEqualDeep(
+        store.getState().snapshot.data,
+        result.data,
       );
+      store.dispatch(snapshotReceived({ data, etag: result.etag ?? null }));
     }
     store.dispatch(snapshotConfirmed(getLocalTimestamp(devices.clock)));
     return true;

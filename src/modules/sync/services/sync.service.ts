@@ -131,6 +131,7 @@ export function createSyncService(
 
   async function pollServer(): Promise<void> {
     if (!isSignedIn()) {
+      outbox.resumeSending();
       return runSerially(completeSignOut);
     }
     // The report does not wait for the snapshot: until it arrives, the phone gets the previous driver's pushes.
