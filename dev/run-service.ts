@@ -1,11 +1,12 @@
-type Cleanup = () => Promise<unknown>;
+export type Cleanup = () => Promise<unknown>;
+export type AddCleanup = (cleanup: Cleanup) => void;
 
 /**
  * Runs `start` as the whole process. On a signal or a failed start, the cleanups that it added
  * run in reverse order. An error is printed without its stack trace.
  */
 export async function runService(
-  start: (addCleanup: (cleanup: Cleanup) => void) => Promise<void>,
+  start: (addCleanup: AddCleanup) => Promise<void>,
 ) {
   const cleanups: Cleanup[] = [];
   const signalReceived = new Promise(resolve =>

@@ -37,8 +37,11 @@ async function startPhone() {
     }
   });
 
+  performance.mark('devices-ready');
+  const runtime = createRuntime({ devices, serverUrl });
   window.simulator = {
     devices,
+    runtime,
     deviceCalls,
     updateSettings: changes => settings.setState(changes),
     setPermission: (name, isGranted) =>
@@ -51,7 +54,7 @@ async function startPhone() {
 
   createRoot(document.getElementById('root')!).render(
     <SystemBars settings={settings}>
-      <App devices={devices} runtime={createRuntime({ devices, serverUrl })} />
+      <App devices={devices} runtime={runtime} />
       <NotificationBanner
         notification={notification}
         onOpen={devices.push.openMessage}

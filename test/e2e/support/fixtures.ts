@@ -1,8 +1,11 @@
 import { test as base, expect } from '@playwright/test';
-import type { PageConfig } from '../../../dev/browser/page-config';
 import { openDevPage, type DevPage } from './dev-page';
 import { Phone } from './phone';
-import { createTestFleet, type TestFleet } from './test-fleet';
+import {
+  createPageConfig,
+  createTestFleet,
+  type TestFleet,
+} from './test-fleet';
 
 export { expect };
 
@@ -12,22 +15,6 @@ interface Fixtures {
   phone: Phone;
   /** The whole dev page, opened in `page`. Use it instead of `phone`. */
   devPage: DevPage;
-}
-
-function createPageConfig({
-  serverUrl,
-  fleetId,
-  apiKey,
-  driver,
-  vehicle,
-}: TestFleet): PageConfig {
-  return {
-    serverUrl,
-    fleetId,
-    apiKey,
-    logins: [{ ...driver, description: 'test driver' }],
-    labels: [{ ...vehicle, description: 'test van' }],
-  };
 }
 
 export const test = base.extend<Fixtures>({

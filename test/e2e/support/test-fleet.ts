@@ -1,4 +1,5 @@
 import type { LoginRequest } from '@vanround/contract';
+import type { PageConfig } from '../../../dev/browser/page-config';
 import { createApiClient } from '../../../dev/fleet/api-client';
 import { createDriverClient } from '../../../dev/fleet/driver-client';
 import { createFleetClient } from '../../../dev/fleet/fleet-client';
@@ -29,5 +30,21 @@ export async function createTestFleet(baseUrl: string) {
     driver,
     createDriverClient: (login: LoginRequest = driver) =>
       createDriverClient(access.serverUrl, login),
+  };
+}
+
+export function createPageConfig({
+  serverUrl,
+  fleetId,
+  apiKey,
+  driver,
+  vehicle,
+}: TestFleet): PageConfig {
+  return {
+    serverUrl,
+    fleetId,
+    apiKey,
+    logins: [{ ...driver, description: 'test driver' }],
+    labels: [{ ...vehicle, description: 'test van' }],
   };
 }
