@@ -30,6 +30,11 @@ export function createFormatters(locale: string) {
     month: 'short',
     ...TIME_OPTIONS,
   });
+  const formatLongDay = createDateFormatter({
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
 
   return {
     formatTime,
@@ -41,11 +46,14 @@ export function createFormatters(locale: string) {
       return isToday ? formatTime(timestamp) : formatDateTime(timestamp);
     },
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'long' }),
-    formatWeekdayAndDate: createDateFormatter({
-      weekday: 'long',
-      day: 'numeric',
-      month: 'long',
-    }),
+    /** Capitalised, because it starts a line and Polish and Romanian weekdays are lower case. */
+    formatWeekdayAndDate(
+      timestamp: string | number,
+      timeZone?: string,
+    ): string {
+      const text = formatLongDay(timestamp, timeZone);
+      return text.charAt(0).toUpperCase() + text.slice(1);
+    },
     formatFullDate: createDateFormatter({
       day: 'numeric',
       month: 'long',

@@ -47,7 +47,7 @@ export const account = {
     title: 'Sign out of this phone?',
     message: 'You need a signal to sign in again.',
     unsent_one:
-      '{{count}} item is not sent yet. It stays on this phone, hidden from other drivers, and is sent under your name when there is a signal.',
+      '{{count, number}} item is not sent yet. It stays on this phone, hidden from other drivers, and is sent under your name when there is a signal.',
     unsent_other:
       '{{count, number}} items are not sent yet. They stay on this phone, hidden from other drivers, and are sent under your name when there is a signal.',
     allSent: 'Everything you submitted has been sent.',

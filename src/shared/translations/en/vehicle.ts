@@ -18,10 +18,10 @@ export const vehicle = {
   reminder: {
     title: 'Service reminders',
     none: 'No service due',
-    dueInKm: 'in {{km, number}} km',
+    dueInKm: 'in {{km, number}}\u00a0km',
     dueNow: 'due now',
     dueOnDate: 'on {{date}}',
-    overdueByKm: '{{km, number}} km overdue',
+    overdueByKm: '{{km, number}}\u00a0km overdue',
     overdueSinceDate: 'was due on {{date}}',
     eitherLimit: '{{first}} or {{second}}',
     summary: '{{kind}} {{due}}',
@@ -36,6 +36,8 @@ export const vehicle = {
     save: 'Save mileage',
     saved: 'Mileage updated',
     unsent: 'Waiting to send',
+    leaveTitle: 'Discard this reading?',
+    leaveMessage: 'It has not been saved.',
     source: {
       manual: 'Update',
       check_in: 'Shift start',

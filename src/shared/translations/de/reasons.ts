@@ -1,0 +1,43 @@
+// Machine-translated from English.
+import type { Section } from '../section.interface';
+
+export const reasons: Section<'de', 'reasons'> = {
+  shift_already_open: 'Du hast schon eine offene Schicht',
+  vehicle_not_assigned: 'Dieses Fahrzeug ist dir nicht zugeteilt',
+  vehicle_out_of_service: 'Fahrzeug ist außer Betrieb',
+  vehicle_in_use: 'Jemand anderes nutzt das Fahrzeug',
+  photos_missing: 'Zum Starten brauchst du alle sechs Fotos',
+  draft_stale:
+    'Dein Check-in ist über eine Stunde alt. Bitte fang mit neuen Fotos von vorn an.',
+  change_superseded: 'Die Dispo hat schon eine neuere Änderung',
+  photo_already_stored: 'Die Dispo hat dafür schon ein Foto',
+  job_cancelled: 'Die Dispo hat den Auftrag storniert',
+  job_reassigned: 'Die Dispo hat den Auftrag neu vergeben',
+  job_not_started: 'Der Auftrag ist nicht gestartet',
+  stop_removed: 'Die Dispo hat den Stopp entfernt',
+  invalid_transition: 'Der Status war schon geändert',
+  stops_unfinished: 'Es sind noch Stopps offen',
+  proof_required: 'Erfasse erst Foto, Unterschrift oder Barcode',
+  fail_reason_required: 'Wähle zuerst einen Grund',
+  mileage_too_low: 'Der km-Stand liegt unter dem letzten Stand',
+  mileage_too_high: 'Der km-Stand liegt zu weit über dem letzten Stand',
+  mileage_below_start: 'Der km-Stand am Ende liegt unter dem bei Beginn',
+  no_response: 'Keine Verbindung',
+  timeout: 'Die Verbindung ist abgerissen',
+  foreign_response:
+    'Vom Netz blockiert. Dieses WLAN verlangt vielleicht eine Anmeldung.',
+  device_error: 'Das Handy konnte es nicht lesen',
+  file_missing: 'Das Foto ist nicht mehr auf diesem Handy',
+  photo_unreadable: 'Die Fotodatei ist beschädigt',
+  photo_not_expected: 'Die Dispo hat keinen Eintrag zu diesem Foto',
+  upload_damaged: 'Das Foto wurde beim Senden beschädigt',
+  payload_too_large: 'Zu groß für den Server',
+  not_found: 'Den Eintrag dazu hat die Dispo nicht mehr',
+  unauthenticated: 'Deine Anmeldung war abgelaufen',
+  password_change_required: 'Deine Anmeldung war abgelaufen',
+  inactive: 'Dein Zugang war gesperrt',
+  too_many_attempts: 'Der Server ist ausgelastet',
+  service_unavailable: 'Der Server ist nicht erreichbar',
+  internal_error: 'Der Server hatte ein Problem',
+  unknown: 'Der Server hat es nicht angenommen',
+};

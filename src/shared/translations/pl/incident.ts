@@ -1,0 +1,97 @@
+// Machine-translated from English.
+import type { Section } from '../section.interface';
+
+export const incident: Section<'pl', 'incident'> = {
+  reportDamage: 'Zgłoś szkodę',
+  step: 'Krok {{number}} z 4',
+  chooseVehicle: 'Który pojazd?',
+  changeVehicle: 'Zmień pojazd',
+  chooseType: 'Co się stało?',
+  callEmergency: 'Są ranni? Dzwoń na {{phoneNumber}}',
+  photoNumber: 'Zdjęcie {{number}}',
+  photoNumberOfMax: 'Zdjęcie {{number}} z maks. {{max}}',
+  addPhoto: 'Dodaj zdjęcie',
+  photoRequired: 'Dodaj co najmniej jedno zdjęcie',
+  description: 'Opis (opcjonalnie)',
+  descriptionPlaceholder: 'Co się stało i w którym miejscu pojazdu?',
+  locationNotice: 'Lokalizacja jest odczytywana tylko raz, przy wysyłaniu.',
+  locationDenied:
+    'Vanround nie ma dostępu do lokalizacji. Zgłoszenie pójdzie bez niej.',
+  submit: 'Wyślij zgłoszenie',
+  noVehicle: {
+    title: 'Nie masz przypisanego pojazdu',
+    message: 'Poproś dyspozytora o pojazd lub zgłoś szkodę telefonicznie.',
+  },
+  type: {
+    collision: 'Kolizja',
+    scratch_dent: 'Rysa lub wgniecenie',
+    glass: 'Szyba',
+    tyre: 'Opona',
+    mechanical: 'Awaria',
+    theft_vandalism: 'Kradzież lub wandalizm',
+    other: 'Inne',
+  },
+  state: {
+    queued: 'Do wysłania',
+    submitted: 'Wysłane',
+    acknowledged: 'Dyspozytor odczytał',
+  },
+  prompt: {
+    damage: { title: 'Szkoda', hint: 'Pokaż szkodę i części wokół niej' },
+    overview: { title: 'Z daleka', hint: 'Pokaż, gdzie jest na pojeździe' },
+    otherVehicle: {
+      title: 'Drugi pojazd',
+      hint: 'Pokaż go w całości, ze szkodą',
+    },
+    otherPlate: {
+      title: 'Jego rejestracja',
+      hint: 'Z bliska, aby była czytelna',
+    },
+    scene: {
+      title: 'Miejsce kolizji',
+      hint: 'Pokaż drogę, znaki i oba pojazdy',
+    },
+    more: { title: 'Coś jeszcze?', hint: 'Dodaj zdjęcia lub dotknij „Dalej”' },
+  },
+  draft: {
+    continue: 'Dokończ zgłoszenie',
+    notSubmitted: 'Wersja robocza',
+    resumeTitle: 'Masz rozpoczęte zgłoszenie',
+    startOver: 'Odrzuć i zacznij od nowa',
+    leaveTitle: 'Wyjść ze zgłoszenia?',
+    leaveMessage: 'Dyspozytor nic nie dostanie, dopóki go nie wyślesz.',
+  },
+  status: {
+    saved: 'Zgłoszenie zapisane',
+    sent: 'Zgłoszenie wysłane',
+    locating: 'Ustalanie lokalizacji…',
+    locationAdded: 'Lokalizacja dodana',
+    locationUnavailable: 'Lokalizacja niedostępna',
+    accuracy: '± {{metres, number}} m',
+    dispatchNotified: 'Dyspozytor otrzymał',
+    photos: 'Zdjęcia',
+    photosSent: 'Wysłano {{sent}} z {{total}}',
+    notYet: 'Jeszcze nie',
+    description: 'Twój opis',
+    waitingForSignal:
+      'Brak połączenia. Reszta wyśle się sama, gdy wróci zasięg.',
+    parkedTitle: 'Część zgłoszenia utknęła',
+    parkedMessage: 'Powód znajdziesz w „Wysyłce”',
+    missingTitle: 'Tego zgłoszenia nie ma już w telefonie',
+    missingMessage: 'Jeśli go potrzebujesz, zapytaj dyspozytora.',
+  },
+  list: {
+    title: 'Twoje zgłoszenia',
+    emptyTitle: 'Brak ostatnich zgłoszeń',
+    emptyMessage: 'Tu pojawią się szkody, które zgłosisz.',
+  },
+  knownDamage: {
+    none: 'Brak znanych szkód',
+    count_one: '{{count}} znana szkoda',
+    count_few: '{{count}} znane szkody',
+    count_many: '{{count}} znanych szkód',
+    count_other: '{{count}} znanej szkody',
+    advice: 'Widzisz coś nowego? Zgłoś to przed jazdą.',
+    reportNew: 'Zgłoś nową szkodę',
+  },
+};

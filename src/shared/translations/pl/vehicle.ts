@@ -1,0 +1,58 @@
+// Machine-translated from English.
+import type { Section } from '../section.interface';
+
+export const vehicle: Section<'pl', 'vehicle'> = {
+  title: 'Pojazdy',
+  assignedCount_one: '{{count}} przypisany',
+  assignedCount_few: '{{count}} przypisane',
+  assignedCount_many: '{{count}} przypisanych',
+  assignedCount_other: '{{count}} przypisanego',
+  emptyTitle: 'Nie masz przypisanego pojazdu',
+  emptyMessage: 'Poproś dyspozytora o pojazd.',
+  detailTitle: 'Pojazd',
+  goneMessage: 'Jeśli nadal go potrzebujesz, zapytaj dyspozytora.',
+  outOfService: 'Wyłączony z ruchu',
+  tuv: {
+    valid: 'TÜV {{month}}',
+    expiring_one: 'TÜV za {{count}} dzień',
+    expiring_few: 'TÜV za {{count}} dni',
+    expiring_many: 'TÜV za {{count}} dni',
+    expiring_other: 'TÜV za {{count}} dnia',
+    lastDay: 'TÜV do dziś',
+    expired: 'TÜV nieważny',
+    validUntil: 'TÜV ważny do',
+  },
+  reminder: {
+    title: 'Serwis',
+    none: 'Brak terminów serwisu',
+    dueInKm: 'za {{km, number}}\u00a0km',
+    dueNow: 'teraz',
+    dueOnDate: '{{date}}',
+    overdueByKm: '{{km, number}}\u00a0km po terminie',
+    overdueSinceDate: 'termin minął {{date}}',
+    eitherLimit: '{{first}} lub {{second}}',
+    summary: '{{kind}}: {{due}}',
+    status: {
+      overdue: 'Po terminie',
+      upcoming: 'Wkrótce',
+      scheduled: 'Później',
+    },
+  },
+  mileage: {
+    current: 'Przebieg',
+    history: 'Historia przebiegu',
+    noHistory: 'Na razie brak odczytów. Dotknij „Wpisz przebieg”.',
+    update: 'Wpisz przebieg',
+    field: 'Stan licznika',
+    save: 'Zapisz przebieg',
+    saved: 'Przebieg zapisany',
+    unsent: 'Do wysłania',
+    leaveTitle: 'Odrzucić ten odczyt?',
+    leaveMessage: 'Nie został zapisany.',
+    source: {
+      manual: 'Wpis ręczny',
+      check_in: 'Początek zmiany',
+      check_out: 'Koniec zmiany',
+    },
+  },
+};

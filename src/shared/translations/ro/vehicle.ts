@@ -1,0 +1,56 @@
+// Machine-translated from English.
+import type { Section } from '../section.interface';
+
+export const vehicle: Section<'ro', 'vehicle'> = {
+  title: 'Vehicule',
+  assignedCount_one: '{{count}} alocat',
+  assignedCount_few: '{{count}} alocate',
+  assignedCount_other: '{{count}} alocate',
+  emptyTitle: 'Nu ai niciun vehicul alocat',
+  emptyMessage: 'Cere-i unul dispecerului.',
+  detailTitle: 'Vehicul',
+  goneMessage: 'Vorbește cu dispecerul dacă mai ai nevoie de el.',
+  outOfService: 'Scos din uz',
+  tuv: {
+    valid: 'TÜV {{month}}',
+    expiring_one: 'TÜV în {{count}} zi',
+    expiring_few: 'TÜV în {{count}} zile',
+    expiring_other: 'TÜV în {{count}} de zile',
+    lastDay: 'TÜV expiră azi',
+    expired: 'TÜV expirat',
+    validUntil: 'TÜV valabil până la',
+  },
+  reminder: {
+    title: 'Revizii',
+    none: 'Nicio revizie de făcut',
+    dueInKm: 'peste {{km, number}}\u00a0km',
+    dueNow: 'acum',
+    dueOnDate: 'pe {{date}}',
+    overdueByKm: 'termen depășit cu {{km, number}}\u00a0km',
+    overdueSinceDate: 'termen depășit din {{date}}',
+    eitherLimit: '{{first}} sau {{second}}',
+    summary: '{{kind}}: {{due}}',
+    status: {
+      overdue: 'Depășit',
+      upcoming: 'În curând',
+      scheduled: 'Mai târziu',
+    },
+  },
+  mileage: {
+    current: 'Kilometraj',
+    history: 'Istoric kilometraj',
+    noHistory: 'Nicio citire încă. Apasă „Notează kilometrajul”.',
+    update: 'Notează kilometrajul',
+    field: 'Kilometrajul din bord',
+    save: 'Salvează kilometrajul',
+    saved: 'Kilometraj salvat',
+    unsent: 'De trimis',
+    leaveTitle: 'Ștergi această citire?',
+    leaveMessage: 'Nu a fost salvată.',
+    source: {
+      manual: 'Notat manual',
+      check_in: 'Început de tură',
+      check_out: 'Sfârșit de tură',
+    },
+  },
+};
