@@ -12,18 +12,19 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   bad: 'alert-circle',
 };
 
-/** An inline message. Screen readers announce one whose `tone` is `bad`. */
 export function Banner({
   message,
   tone,
   icon,
+  isAlert = tone === 'bad',
 }: {
   message: string;
   tone: Tone;
   icon?: IconName;
+  /** Whether screen readers announce the message when it appears. */
+  isAlert?: boolean;
 }) {
   const { text, tint } = useColors()[tone];
-  const isAlert = tone === 'bad';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View

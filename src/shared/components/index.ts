@@ -4,6 +4,7 @@ export * from './button.component';
 export * from './card.component';
 export * from './choice-chips.component';
 export * from './column.component';
+export * from './confirmation-sheet.component';
 export * from './crash-boundary.component';
 export * from './detail-row.component';
 export * from './double-tap-guard.component';

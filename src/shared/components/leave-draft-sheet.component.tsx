@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from './button.component';
-import { Sheet } from './sheet.component';
+import { ConfirmationSheet } from './confirmation-sheet.component';
 
 interface LeaveDraftSheetProps {
   title: string;
   message: string;
-  onKeep(): void;
+  /** Omitted for input that is not stored as a draft. */
+  onKeep?(): void;
   onDiscard(): void;
   onClose(): void;
 }
@@ -17,18 +18,19 @@ export function LeaveDraftSheet({
 }: LeaveDraftSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} closeLabel={t('common.draft.stay')}>
-      <Button
-        icon="save-outline"
-        label={t('common.draft.keep')}
-        onPress={onKeep}
-      />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('common.discard')}
-        onPress={onDiscard}
-      />
-    </Sheet>
+    <ConfirmationSheet
+      {...sheetProps}
+      confirmLabel={t('common.discard')}
+      closeLabel={t('common.draft.stay')}
+      onConfirm={onDiscard}
+    >
+      {onKeep && (
+        <Button
+          icon="save-outline"
+          label={t('common.draft.keep')}
+          onPress={onKeep}
+        />
+      )}
+    </ConfirmationSheet>
   );
 }

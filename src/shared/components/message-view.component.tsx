@@ -40,11 +40,7 @@ export function LoadingView({ message }: { message: string }) {
   const colors = useColors();
   return (
     <View style={styles.container}>
-      <ActivityIndicator
-        size="large"
-        color={colors.brand.text}
-        aria-label={message}
-      />
+      <ActivityIndicator size="large" color={colors.brand.text} aria-hidden />
       <AppText tone="neutral" isCentered>
         {message}
       </AppText>

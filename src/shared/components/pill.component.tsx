@@ -7,14 +7,20 @@ export interface PillProps {
   label: string;
   icon: IconName;
   tone: Tone;
+  maxFontScale?: number;
 }
 
-export function Pill({ label, icon, tone }: PillProps) {
+export function Pill({ label, icon, tone, maxFontScale }: PillProps) {
   const { text, tint } = useColors()[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
       <Icon name={icon} color={text} size={16} />
-      <AppText variant="label" tone={tone} style={styles.label}>
+      <AppText
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -9,6 +9,9 @@ import { IconButton } from './icon-button.component';
 /** Headers do not scroll, so their text grows less than the content's. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
+/** Below the top inset, at the default font scale. */
+export const HEADER_HEIGHT = TOUCH_SIZE.minimum + 2 * SPACING.small;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;

@@ -1,20 +1,20 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, RADIUS, SPACING } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Button } from './button.component';
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   message?: string;
   /** The label of the last button, which calls `onClose`. Defaults to "Cancel". */
   closeLabel?: string;
   onClose(): void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Open while it is mounted. `Modal` adds Android's back button and confines screen readers. */
@@ -28,6 +28,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -36,7 +38,10 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={styles.root}
+      >
         <Pressable
           aria-hidden
           accessible={false}

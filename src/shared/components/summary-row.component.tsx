@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/use-is-large-text.hook';
 import { SPACING, useColors, type Tone } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Card } from './card.component';
@@ -26,9 +27,10 @@ export function SummaryRow({
   hasChevron = false,
 }: SummaryRowProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {icon && <IconCircle name={icon} tone={tone} />}
+      {icon && !isLargeText && <IconCircle name={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText variant={titleVariant}>{title}</AppText>

@@ -1,9 +1,13 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS, SPACING, useColors } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Icon } from './icon.component';
+import {
+  HEADER_HEIGHT,
+  MAX_HEADER_FONT_SCALE,
+} from './screen-header.component';
 
 type ToastTone = 'good' | 'bad';
 
@@ -28,8 +32,9 @@ function ToastMessage({
 }) {
   const colors = useColors();
   return (
-    <View
+    <Pressable
       role="alert"
+      onPress={() => Toast.hide()}
       style={[styles.toast, { backgroundColor: colors[tone].text }]}
     >
       <Icon
@@ -39,11 +44,12 @@ function ToastMessage({
       />
       <AppText
         variant="strong"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={[styles.message, { color: colors.inverseText }]}
       >
         {message}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 
@@ -52,13 +58,14 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage tone={props.tone} message={text1} />,
 };
 
+/** Toasts sit under the header, clear of Back and of the main action. A tap dismisses one. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.small}
+      topOffset={insets.top + HEADER_HEIGHT + SPACING.small}
     />
   );
 }

@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 /**
- * Routes Android's back button and iOS's back gesture to `onBack`. Returns the function
- * that really leaves the screen: by going back, or by the given `navigate` call.
+ * Routes Android's back button and iOS's back gesture to `onBack` while `isEnabled`. Returns the
+ * function that really leaves the screen: by going back, or by the given `navigate` call.
  */
-export function useBackInterceptor(onBack: () => void) {
+export function useBackInterceptor(onBack: () => void, isEnabled = true) {
   const navigation = useNavigation();
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(true, ({ data }) =>
+  usePreventRemove(isEnabled, ({ data }) =>
     isLeavingRef.current ? navigation.dispatch(data.action) : onBack(),
   );
 

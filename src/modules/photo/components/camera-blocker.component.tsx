@@ -6,6 +6,7 @@ import {
   ScreenHeader,
 } from '../../../shared/components';
 import { useDevices } from '../../../shared/context/devices.context';
+import { useAnnouncement } from '../../../shared/hooks/use-announcement.hook';
 
 export function CameraBlocker({
   title,
@@ -16,6 +17,7 @@ export function CameraBlocker({
 }) {
   const { t } = useTranslation();
   const { permissions } = useDevices();
+  useAnnouncement(t('photo.blocker.title'));
   return (
     <Screen
       header={<ScreenHeader title={title} onBack={onBack} />}

@@ -74,14 +74,14 @@ export function CameraFrame({
 }: CameraFrameProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  useAnnouncement(`${title}. ${subtitle}`);
+  useAnnouncement(preview.isPermitted ? `${title}. ${subtitle}` : undefined);
 
   if (preview.isPermitted === false) {
     return <CameraBlocker title={title} onBack={onClose} />;
   }
   return (
     <View style={styles.page}>
-      <StatusBar barStyle="light-content" />
+      {preview.cameraProps.isActive && <StatusBar barStyle="light-content" />}
       {preview.isPermitted && (
         <View key={preview.cameraKey} style={StyleSheet.absoluteFill}>
           {camera}

@@ -1,29 +1,21 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import {
-  AppText,
   Banner,
   Button,
   Card,
-  Pill,
   SummaryRow,
-  WrapRow,
   type IconName,
-  type PillProps,
 } from '../../../shared/components';
 import { useFormatters } from '../../../shared/context/language.context';
-import { createStylesHook, RADIUS } from '../../../shared/theme/theme';
 import type {
   DriverOutboxItem,
   DriverWrite,
   WriteKind,
 } from '../interfaces/driver-write.interface';
-import { selectItemProgress } from '../store/sync-status.slice';
-import type { SyncState } from '../store/sync-store.interface';
 import { describeReason } from '../utils/reason-text.util';
 import { getWriteTimestamp } from '../utils/write.util';
+import { UploadStatus } from './upload-status.component';
 
 const KIND_ICONS: Record<WriteKind, IconName> = {
   checkIn: 'play-outline',
@@ -44,69 +36,6 @@ function getWriteTitle(t: TFunction, write: DriverWrite): string {
   const { ownerType, angle } = write.body;
   const title = t(`sync.photoKind.${ownerType}`);
   return angle ? `${title}: ${t(`photo.angle.${angle}.short`)}` : title;
-}
-
-function getStatusPill(
-  t: TFunction,
-  item: DriverOutboxItem,
-  isSending: boolean,
-): PillProps {
-  if (isSending) {
-    return {
-      label: t('sync.uploads.sending'),
-      icon: 'arrow-up-circle',
-      tone: 'brand',
-    };
-  }
-  const label =
-    item.status === 'held'
-      ? t('sync.uploads.addingLocation')
-      : t('sync.uploads.waiting');
-  return { label, icon: 'time-outline', tone: 'warning' };
-}
-
-function UploadStatus({ item }: { item: DriverOutboxItem }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatTime } = useFormatters();
-  const progress = useSelector((state: SyncState) =>
-    selectItemProgress(state, item.id),
-  );
-  const isSending = progress !== null;
-  const percent = Math.round((progress ?? 0) * 100);
-  return (
-    <>
-      <WrapRow>
-        <Pill {...getStatusPill(t, item, isSending)} />
-        {!isSending && item.nextAttemptAtMs > 0 && (
-          <AppText variant="caption">
-            {t('sync.uploads.nextTry', {
-              time: formatTime(item.nextAttemptAtMs),
-            })}
-          </AppText>
-        )}
-      </WrapRow>
-      {isSending && (
-        <View
-          role="progressbar"
-          aria-label={t('sync.uploads.sending')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.progress, { width: `${percent}%` }]} />
-        </View>
-      )}
-      {!isSending && item.lastError ? (
-        <AppText variant="caption">
-          {t('sync.uploads.lastError', {
-            reason: describeReason(t, item.lastError),
-          })}
-        </AppText>
-      ) : null}
-    </>
-  );
 }
 
 interface UploadCardProps {
@@ -130,6 +59,7 @@ export function UploadCard({ item, onRetry, onDiscard }: UploadCardProps) {
         <>
           <Banner
             tone="bad"
+            isAlert={false}
             message={t('sync.uploads.notSent', {
               reason: describeReason(t, item.lastError ?? 'unknown'),
             })}
@@ -153,13 +83,3 @@ export function UploadCard({ item, onRetry, onDiscard }: UploadCardProps) {
     </Card>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  track: {
-    height: 8,
-    overflow: 'hidden',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.brand.tint,
-  },
-  progress: { height: '100%', backgroundColor: colors.brand.text },
-}));

@@ -21,7 +21,6 @@ export function VehicleSummary({ vehicle }: { vehicle: Vehicle }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
-  Button,
   Card,
-  DoubleTapGuard,
+  ConfirmationSheet,
   LinkCard,
-  Sheet,
   SummaryRow,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/context/language.context';
@@ -71,20 +69,13 @@ export function DeletionCard() {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet
+        <ConfirmationSheet
           title={t('account.deletion.confirmTitle')}
           message={t('account.deletion.confirmMessage', { fleet: fleet.name })}
+          confirmLabel={t('account.deletion.confirm')}
+          onConfirm={confirmRequest}
           onClose={() => setIsSheetOpen(false)}
-        >
-          <DoubleTapGuard>
-            <Button
-              variant="danger"
-              icon="trash-outline"
-              label={t('account.deletion.confirm')}
-              onPress={confirmRequest}
-            />
-          </DoubleTapGuard>
-        </Sheet>
+        />
       )}
     </>
   );

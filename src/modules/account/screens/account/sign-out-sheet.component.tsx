@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  Banner,
-  Button,
-  DoubleTapGuard,
-  Sheet,
-} from '../../../../shared/components';
+import { Banner, ConfirmationSheet } from '../../../../shared/components';
 import { useAuthService } from '../../../auth/context/auth.context';
 import { selectUnsentCount } from '../../../sync/store/outbox.slice';
 
@@ -14,9 +9,12 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
   const { signOut } = useAuthService();
   const count = useSelector(selectUnsentCount);
   return (
-    <Sheet
+    <ConfirmationSheet
       title={t('account.signOut.title')}
       message={t('account.signOut.message')}
+      confirmLabel={t('auth.signOut')}
+      confirmIcon="log-out-outline"
+      onConfirm={signOut}
       onClose={onClose}
     >
       {count > 0 ? (
@@ -28,14 +26,6 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
       ) : (
         <Banner tone="good" message={t('account.signOut.allSent')} />
       )}
-      <DoubleTapGuard>
-        <Button
-          variant="danger"
-          icon="log-out-outline"
-          label={t('auth.signOut')}
-          onPress={signOut}
-        />
-      </DoubleTapGuard>
-    </Sheet>
+    </ConfirmationSheet>
   );
 }

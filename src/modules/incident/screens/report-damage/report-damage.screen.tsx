@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  ConfirmationSheet,
   DoubleTapGuard,
   LeaveDraftSheet,
-  Sheet,
 } from '../../../../shared/components';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
 import { PhotoViewer } from '../../../photo/components/photo-viewer.component';
@@ -58,21 +58,19 @@ export function ReportDamageScreen(props: StackScreenProps<'ReportDamage'>) {
     <>
       <CurrentStep viewModel={viewModel} />
       {sheet === 'resume' && draft && (
-        <Sheet
+        <ConfirmationSheet
           title={t('incident.draft.resumeTitle')}
           message={`${t(`incident.type.${draft.type}`)} · ${draft.vehicle.plate}`}
-          closeLabel={t('incident.draft.continue')}
-          onClose={viewModel.closeSheet}
+          confirmLabel={t('incident.draft.startOver')}
+          onConfirm={viewModel.startOver}
+          onClose={viewModel.keepAndLeave}
         >
-          <DoubleTapGuard>
-            <Button
-              variant="danger"
-              icon="trash-outline"
-              label={t('incident.draft.startOver')}
-              onPress={viewModel.startOver}
-            />
-          </DoubleTapGuard>
-        </Sheet>
+          <Button
+            icon="create-outline"
+            label={t('incident.draft.continue')}
+            onPress={viewModel.closeSheet}
+          />
+        </ConfirmationSheet>
       )}
       {sheet === 'leave' && (
         <LeaveDraftSheet

@@ -2,7 +2,12 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../../shared/theme/theme';
 
 export const reportDamageStyles = StyleSheet.create({
-  vehicleTile: { minHeight: 80, flexDirection: 'row', alignItems: 'center' },
+  vehicleTile: {
+    minHeight: 80,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   typeGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
   typeTile: {
     flexGrow: 1,

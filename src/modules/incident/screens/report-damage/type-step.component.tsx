@@ -1,6 +1,6 @@
 import { INCIDENT_TYPES } from '@vanround/contract';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
   Card,
@@ -10,14 +10,12 @@ import {
   ScreenHeader,
   WrapRow,
 } from '../../../../shared/components';
+import { useIsLargeText } from '../../../../shared/hooks/use-is-large-text.hook';
 import { useColors } from '../../../../shared/theme/theme';
 import { INCIDENT_ICONS } from '../../components/incident-icons.constant';
 import type { IncidentDraft } from '../../store/incident-draft.slice';
 import { reportDamageStyles as styles } from './report-damage.style';
 import type { ReportDamageViewModel } from './report-damage.view-model';
-
-// Above this font scale, the longest labels no longer fit half of a 360-point screen.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function TypeStep({
   viewModel,
@@ -28,8 +26,7 @@ export function TypeStep({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isSingleColumn =
-    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
   // The plate is stamped on each photo.
   const canChangeVehicle = viewModel.photos.length === 0;
 

@@ -5,9 +5,9 @@ import {
   AppText,
   Banner,
   Button,
+  LeaveDraftSheet,
   MAX_HEADER_FONT_SCALE,
   ScreenHeader,
-  Sheet,
 } from '../../../../shared/components';
 import { useDevices } from '../../../../shared/context/devices.context';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
@@ -16,6 +16,7 @@ import { useProofSignatureViewModel } from './proof-signature.view-model';
 
 /** Not a `Screen`, because a scrolling parent would take over the pad's strokes. */
 export function ProofSignatureScreen({
+  navigation,
   route,
 }: StackScreenProps<'ProofSignature'>) {
   const { stop } = route.params;
@@ -30,7 +31,7 @@ export function ProofSignatureScreen({
       <ScreenHeader
         title={t('job.proof.kind.signature')}
         subtitle={stop.address}
-        onBack={viewModel.goBack}
+        onBack={navigation.goBack}
       />
       <View style={styles.content}>
         <AppText variant="strong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
@@ -65,19 +66,12 @@ export function ProofSignatureScreen({
         />
       </View>
       {viewModel.isLeaveSheetOpen && (
-        <Sheet
+        <LeaveDraftSheet
           title={t('job.signature.leaveTitle')}
           message={t('job.signature.leaveMessage')}
-          closeLabel={t('common.draft.stay')}
+          onDiscard={viewModel.discardAndLeave}
           onClose={viewModel.closeLeaveSheet}
-        >
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('common.discard')}
-            onPress={viewModel.discardAndLeave}
-          />
-        </Sheet>
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useBackInterceptor } from '../../../../shared/hooks/use-back-interceptor.hook';
+import { useLeaveConfirmation } from '../../../../shared/hooks/use-leave-confirmation.hook';
 import { useSaveAction } from '../../../../shared/hooks/use-save-action.hook';
 import type { StopReference } from '../../../../shared/navigation/routes';
 import { useDriverContext } from '../../../sync/context/driver.context';
@@ -12,8 +12,9 @@ export function useProofSignatureViewModel(stop: StopReference) {
   const [signatureSvg, setSignatureSvg] = useState('');
   const [clearCount, setClearCount] = useState(0);
   const [refusal, setRefusal] = useState<ProofRefusal | null>(null);
-  const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
-  const leaveScreen = useBackInterceptor(goBack);
+  const { leaveScreen, ...leaveConfirmation } = useLeaveConfirmation(
+    signatureSvg !== '',
+  );
 
   const [saveSignature, isSaving] = useSaveAction(async () => {
     const reason = await addDraftProof(context, stop, {
@@ -23,32 +24,22 @@ export function useProofSignatureViewModel(stop: StopReference) {
     return reason ? setRefusal(reason) : leaveScreen();
   });
 
-  function goBack(): void {
-    return signatureSvg ? setIsLeaveSheetOpen(true) : leaveScreen();
-  }
-
   function changeSignature(svg: string): void {
     setSignatureSvg(svg);
     setRefusal(null);
   }
 
   return {
+    ...leaveConfirmation,
     /** The pad's React key: remounting is the only way to clear it. */
     padKey: clearCount,
     refusal,
     isSaving,
-    isLeaveSheetOpen,
     changeSignature,
     saveSignature,
-    goBack,
     clearSignature() {
       changeSignature('');
       setClearCount(clearCount + 1);
-    },
-    closeLeaveSheet: () => setIsLeaveSheetOpen(false),
-    discardAndLeave() {
-      setIsLeaveSheetOpen(false);
-      leaveScreen();
     },
   };
 }

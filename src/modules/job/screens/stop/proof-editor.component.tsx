@@ -9,11 +9,10 @@ import { View } from 'react-native';
 import {
   AppText,
   Banner,
-  Button,
+  ConfirmationSheet,
   DoubleTapGuard,
   Icon,
   SectionHeading,
-  Sheet,
   Touchable,
 } from '../../../../shared/components';
 import { useSaveAction } from '../../../../shared/hooks/use-save-action.hook';
@@ -106,18 +105,13 @@ export function ProofEditor({ stop, proofs }: ProofEditorProps) {
         />
       ))}
       {proofToRemove && (
-        <Sheet
+        <ConfirmationSheet
           title={t('job.proof.removeTitle')}
+          confirmLabel={t('job.proof.removeConfirm')}
           closeLabel={t('job.proof.keep')}
+          onConfirm={() => removeProof(proofToRemove)}
           onClose={() => setProofToRemove(null)}
-        >
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('job.proof.removeConfirm')}
-            onPress={() => removeProof(proofToRemove)}
-          />
-        </Sheet>
+        />
       )}
     </>
   );

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  DoubleTapGuard,
+  ConfirmationSheet,
   ListScreen,
   MessageView,
   ScreenHeader,
-  Sheet,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/context/language.context';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
@@ -73,20 +72,13 @@ export function UploadsScreen({ navigation }: StackScreenProps<'Uploads'>) {
         )}
       />
       {itemToDiscard && (
-        <Sheet
+        <ConfirmationSheet
           title={t('sync.uploads.discardTitle')}
           message={t('sync.uploads.discardMessage')}
+          confirmLabel={t('sync.uploads.discardConfirm')}
+          onConfirm={() => viewModel.discardItem(itemToDiscard)}
           onClose={() => viewModel.setItemToDiscard(null)}
-        >
-          <DoubleTapGuard>
-            <Button
-              variant="danger"
-              icon="trash-outline"
-              label={t('sync.uploads.discardConfirm')}
-              onPress={() => viewModel.discardItem(itemToDiscard)}
-            />
-          </DoubleTapGuard>
-        </Sheet>
+        />
       )}
     </>
   );

@@ -1,7 +1,12 @@
 import type { Vehicle } from '@vanround/contract';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Screen, ScreenHeader } from '../../../../shared/components';
+import {
+  Button,
+  LeaveDraftSheet,
+  Screen,
+  ScreenHeader,
+} from '../../../../shared/components';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
 import type { SyncState } from '../../../sync/store/sync-store.interface';
 import { MileageField } from '../../components/mileage-field.component';
@@ -17,7 +22,8 @@ function UpdateMileageForm({
   onBack(): void;
 }) {
   const { t } = useTranslation();
-  const form = useUpdateMileageViewModel(vehicle);
+  const { form, isLeaveSheetOpen, discardAndLeave, closeLeaveSheet } =
+    useUpdateMileageViewModel(vehicle);
   return (
     <Screen
       header={
@@ -44,6 +50,14 @@ function UpdateMileageForm({
         label={t('vehicle.mileage.field')}
         onSubmitEditing={form.submitForm}
       />
+      {isLeaveSheetOpen && (
+        <LeaveDraftSheet
+          title={t('vehicle.mileage.leaveTitle')}
+          message={t('vehicle.mileage.leaveMessage')}
+          onDiscard={discardAndLeave}
+          onClose={closeLeaveSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,18 +2,20 @@ import type { Vehicle } from '@vanround/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../../shared/components';
-import { useStackNavigation } from '../../../../shared/navigation/routes';
+import { useLeaveConfirmation } from '../../../../shared/hooks/use-leave-confirmation.hook';
 import { useDriverContext } from '../../../sync/context/driver.context';
 import { useMileageForm } from '../../hooks/use-mileage-form.hook';
 import { submitMileage } from '../../services/mileage.service';
 
 export function useUpdateMileageViewModel(vehicle: Vehicle) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const context = useDriverContext();
   const [text, setText] = useState('');
+  const { leaveScreen, ...leaveConfirmation } = useLeaveConfirmation(
+    text.trim() !== '',
+  );
 
-  return useMileageForm({
+  const form = useMileageForm({
     text,
     onChangeText: setText,
     limits: { currentKm: vehicle.mileageKm },
@@ -27,7 +29,9 @@ export function useUpdateMileageViewModel(vehicle: Vehicle) {
         return;
       }
       showToast('good', t('vehicle.mileage.saved'));
-      navigation.goBack();
+      leaveScreen();
     },
   });
+
+  return { form, ...leaveConfirmation };
 }
