@@ -1,2 +1,2 @@
 /** A new fleet's `blurThreshold`. A photo with a lower sharpness score is refused. */
-export const DEFAULT_BLUR_THRESHOLD = 0.034;
+export const DEFAULT_BLUR_THRESHOLD = 0.035;
