@@ -42,6 +42,10 @@ export async function writeDurableFile(
 
 /** Makes the directory's entries durable; an fsync of a file does not cover its name. */
 export async function syncDirectory(directory: string) {
+  // Windows cannot fsync a directory.
+  if (process.platform === 'win32') {
+    return;
+  }
   const handle = await open(directory, 'r');
   try {
     await handle.sync();

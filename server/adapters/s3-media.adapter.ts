@@ -52,6 +52,17 @@ export function createS3Media({
     retryOptions: { disableRetry: true },
   });
 
+  async function readObject(key: string) {
+    try {
+      return await client.getObject(bucket, key);
+    } catch (error) {
+      if (error instanceof S3Error && error.code === 'NoSuchKey') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
   return {
     async write(key, content) {
       // A signed PUT needs the length and checksum before the first byte.
@@ -61,21 +72,11 @@ export function createS3Media({
       });
     },
 
-    async read(key) {
-      try {
-        return await client.getObject(bucket, key);
-      } catch (error) {
-        if (error instanceof S3Error && error.code === 'NoSuchKey') {
-          return null;
-        }
-        throw error;
-      }
-    },
+    read: readObject,
 
+    // Unlike a HEAD of the bucket, a failed GET has a body that names the cause.
     async checkAvailability() {
-      if (!(await client.bucketExists(bucket))) {
-        throw new Error(`Bucket "${bucket}" does not exist`);
-      }
+      (await readObject('availability-check'))?.destroy();
     },
   };
 }

@@ -10,9 +10,7 @@ import { createWorkerLogger } from './shared/logger.util';
 import { superviseTask } from './shared/supervisor';
 import { deliverWebhook } from './webhook/webhook-delivery.service';
 
-const WORKER_CONCURRENCY = 8;
-/** One connection listens. The tasks' own queries use the main pool. */
-const QUEUE_POOL_SIZE = 2;
+const WORKER_CONCURRENCY = 4;
 
 /** graphile-worker logs and stores a failed task's message. */
 function withRootCause(task: Task): Task {
@@ -25,19 +23,15 @@ function withRootCause(task: Task): Task {
   };
 }
 
-async function runWorker(
-  context: Context,
-  pgPool: pg.Pool,
-  signal: AbortSignal,
-) {
-  const runner = await run({
+function startRunner(context: Context, pgPool: pg.Pool) {
+  return run({
     pgPool,
     logger: createWorkerLogger(context.logger),
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
     parsedCronItems: [],
-    // Batching retries the update that records a task's result. Without it, a
-    // database outage at that moment is an unhandled rejection.
+    // With batching, a failure to record a task's result is the event
+    // pool:fatalError. Without it, that failure is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
       [WEBHOOK_TASK]: withRootCause((payload, { job }) =>
@@ -46,12 +40,6 @@ async function runWorker(
       [PUSH_TASK]: withRootCause(payload => deliverPush(context, payload)),
     },
   });
-  if (!signal.aborted) {
-    await Promise.race([runner.promise, once(signal, 'abort')]);
-  }
-  if (signal.aborted) {
-    await runner.stop();
-  }
 }
 
 /** Delivers the webhooks and pushes that any process queues. Returns its stop function. */
@@ -59,12 +47,38 @@ export function startWorker(
   context: Context,
   databaseUrl: string,
 ): () => Promise<void> {
-  const pool = createPool(databaseUrl, QUEUE_POOL_SIZE, context.logger);
-  const stopWorker = superviseTask('The worker', context.logger, signal =>
-    runWorker(context, pool, signal),
+  const pool = createPool(databaseUrl, WORKER_CONCURRENCY, context.logger);
+  let failedRunnerId: string | undefined;
+
+  async function runUntilFailure(signal: AbortSignal) {
+    if (failedRunnerId) {
+      // Its jobs would otherwise stay locked for four hours.
+      await pool.query('select graphile_worker.force_unlock_workers($1)', [
+        [failedRunnerId],
+      ]);
+    }
+    const runner = await startRunner(context, pool);
+    const failure = new Promise((_resolve, reject) =>
+      runner.events.once('pool:fatalError', ({ workerPool, error }) => {
+        failedRunnerId = workerPool.id;
+        reject(error);
+      }),
+    );
+    if (!signal.aborted) {
+      await Promise.race([failure, runner.promise, once(signal, 'abort')]);
+    }
+    if (signal.aborted) {
+      await Promise.race([failure, runner.stop()]);
+    }
+  }
+
+  const stopRunner = superviseTask(
+    'The worker',
+    context.logger,
+    runUntilFailure,
   );
   return async () => {
-    await stopWorker();
+    await stopRunner();
     await pool.end();
   };
 }

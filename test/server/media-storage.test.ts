@@ -143,6 +143,14 @@ describe('media in a directory', () => {
 describe.runIf(HAS_TEST_S3)('media in the S3 store at TEST_S3_ENDPOINT', () => {
   defineContractTests(openS3Storage);
 
+  test('names a wrong secret key as the cause of being unavailable', async () => {
+    const { settings, remove } = await openS3Storage();
+    onTestFinished(remove);
+    await expect(
+      createS3Media({ ...settings, secretKey: 'wrong' }).checkAvailability(),
+    ).rejects.toThrow('signature');
+  });
+
   test('is unavailable without its bucket', async () => {
     const { media, remove } = await openS3Storage();
     await remove();

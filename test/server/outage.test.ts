@@ -80,7 +80,7 @@ test('streams and background work resume after a database outage', async ({
   stream.close();
 });
 
-test('a delivery that ends during a database outage is recorded afterwards', async ({
+test('a delivery that ends during a database outage does not stay locked', async ({
   server,
   fleet,
   driver,

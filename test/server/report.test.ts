@@ -100,6 +100,21 @@ describe('the report page', () => {
     expect(await fetchReport(fleet, id)).toContain('0 of 6 photos received');
   });
 
+  test("says so while the incident's own check-in has not arrived", async ({
+    fleet,
+    driver,
+    vehicle,
+  }) => {
+    const shiftId = randomUUID();
+    const { id } = await reportIncident(driver, vehicle, { shiftId });
+    expect(await fetchReport(fleet, id)).toContain('still on their phone');
+    await checkIn(driver, vehicle, {
+      id: shiftId,
+      startedAt: createTimestamp(-1),
+    });
+    expect(await fetchReport(fleet, id)).not.toContain('still on their phone');
+  });
+
   test("escapes the driver's text", async ({ fleet, driver, vehicle }) => {
     const { id } = await reportIncident(driver, vehicle, {
       description: '<script>run()</script>',

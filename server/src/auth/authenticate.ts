@@ -24,11 +24,15 @@ async function authenticateDriver(
   request: Request,
   { allowTemporaryPassword }: { allowTemporaryPassword: boolean },
 ): Promise<DriverScope> {
-  const { fleetId, driverId, sessionId, mustChangePassword } =
-    await resumeSession(
-      context,
-      verifyAccessToken(context, getBearerToken(request)),
-    );
+  const {
+    fleetId,
+    driverId,
+    id: sessionId,
+    mustChangePassword,
+  } = await resumeSession(
+    context,
+    verifyAccessToken(context, getBearerToken(request)),
+  );
   if (mustChangePassword && !allowTemporaryPassword) {
     throw new ProblemError('password_change_required');
   }

@@ -1,6 +1,8 @@
-import { and, eq, gt, isNull, ne, sql, type Placeholder } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { batchLookups } from '../database/batch.util';
 import type { Executor } from '../database/database';
+import { matchAny } from '../database/query.util';
 import { drivers } from '../driver/driver.table';
 import { hashToken } from '../shared/secret.util';
 import { DAY_MS, toTimestamp, type Clock } from '../shared/time.util';
@@ -8,47 +10,41 @@ import { sessions } from './session.table';
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 
-export function getSessionCutoff(clock: Clock): string {
-  return toTimestamp(clock.now() - SESSION_IDLE_TIMEOUT_MS);
-}
-
-/** Matches the sessions that are not revoked and were used after `cutoff`. */
-export function matchValidSessions(cutoff: string | Placeholder) {
-  return and(isNull(sessions.revokedAt), gt(sessions.lastUsedAt, cutoff));
+export function isSessionValid(
+  { lastUsedAt, revokedAt }: { lastUsedAt: string; revokedAt: string | null },
+  clock: Clock,
+): boolean {
+  return (
+    revokedAt === null &&
+    clock.now() - Date.parse(lastUsedAt) < SESSION_IDLE_TIMEOUT_MS
+  );
 }
 
 export function matchRefreshToken(refreshToken: string) {
   return eq(sessions.refreshTokenHash, hashToken(refreshToken));
 }
 
-const prepareFindValidSession = (db: Executor) =>
-  db
-    .select({
-      sessionId: sessions.id,
-      fleetId: sessions.fleetId,
-      driverId: sessions.driverId,
-      lastUsedAt: sessions.lastUsedAt,
-      driverStatus: drivers.status,
-      mustChangePassword: drivers.mustChangePassword,
-    })
-    .from(sessions)
-    .innerJoin(drivers, eq(drivers.id, sessions.driverId))
-    .where(
-      and(
-        eq(sessions.id, sql.placeholder('sessionId')),
-        matchValidSessions(sql.placeholder('cutoff')),
-      ),
-    )
-    .prepare('find_valid_session');
+const prepareFindSession = (db: Executor) =>
+  batchLookups(
+    db
+      .select({
+        id: sessions.id,
+        fleetId: sessions.fleetId,
+        driverId: sessions.driverId,
+        lastUsedAt: sessions.lastUsedAt,
+        revokedAt: sessions.revokedAt,
+        driverStatus: drivers.status,
+        mustChangePassword: drivers.mustChangePassword,
+      })
+      .from(sessions)
+      .innerJoin(drivers, eq(drivers.id, sessions.driverId))
+      .where(matchAny(sessions.id, sql.placeholder('ids')))
+      .prepare('find_sessions'),
+  );
 
-export async function findValidSession(
-  { db, clock }: Context,
-  sessionId: string,
-) {
-  const [session] = await db
-    .getPrepared(prepareFindValidSession)
-    .execute({ sessionId, cutoff: getSessionCutoff(clock) });
-  return session;
+export async function findValidSession({ db, clock }: Context, id: string) {
+  const session = await db.getPrepared(prepareFindSession)(id);
+  return session && isSessionValid(session, clock) ? session : undefined;
 }
 
 export async function revokeDriverSessions(

@@ -29,7 +29,7 @@ export async function resumeSession(
     await context.db
       .update(sessions)
       .set({ lastUsedAt: toTimestamp(now) })
-      .where(eq(sessions.id, session.sessionId));
+      .where(eq(sessions.id, session.id));
   }
   return session;
 }
@@ -53,10 +53,11 @@ export async function refreshSession(context: Context, refreshToken: string) {
     .select({ id: sessions.id })
     .from(sessions)
     .where(matchRefreshToken(refreshToken));
-  const { sessionId, fleetId, driverId } = await resumeSession(
-    context,
-    match?.id,
-  );
+  const {
+    id: sessionId,
+    fleetId,
+    driverId,
+  } = await resumeSession(context, match?.id);
   const driver = await getDriverRow({ ...context, fleetId }, driverId);
   return createLoginResponse(context, driver, { sessionId, refreshToken });
 }

@@ -1,10 +1,8 @@
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream';
-import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from '@vanround/contract';
+import { MAX_JSON_BYTES } from '@vanround/contract';
 import type { Request } from 'express';
 import { ProblemError } from '../shared/problem-error';
-
-const MAX_DISCARDED_BYTES = 10 * MAX_PHOTO_BYTES;
 
 /** Returns 0 for a chunked body. */
 export function getContentLength(request: IncomingMessage): number {
@@ -57,22 +55,9 @@ export async function readJsonBody(request: Request): Promise<unknown> {
   }
 }
 
-/**
- * Reads the rest of the body without keeping it. Resolves when it ends, when
- * the client disconnects, or after `MAX_DISCARDED_BYTES`.
- */
+/** Reads the rest of the body without keeping it, until it ends or the client leaves. */
 export function discardRequestBody(request: IncomingMessage): Promise<void> {
   return new Promise(resolve => {
-    let discardedBytes = 0;
-    finished(request, () => resolve());
-    request.unpipe();
-    request.on('data', (chunk: Buffer) => {
-      discardedBytes += chunk.length;
-      if (discardedBytes > MAX_DISCARDED_BYTES) {
-        request.pause();
-        resolve();
-      }
-    });
-    request.resume();
+    finished(request.unpipe().resume(), () => resolve());
   });
 }

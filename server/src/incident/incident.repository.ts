@@ -12,12 +12,11 @@ import {
   matchIds,
   matchOptional,
 } from '../database/query.util';
-import { drivers } from '../driver/driver.table';
+import { selectRecordNames } from '../fleet/record-names.util';
 import { signLink } from '../media/signed-link';
 import { attachPhotos } from '../photo/photo.repository';
 import { isClockSuspect } from '../shared/time.util';
 import { matchNewestPerVehicle } from '../vehicle/vehicle-history.repository';
-import { vehicles } from '../vehicle/vehicle.table';
 import { incidents, type IncidentRow } from './incident.table';
 
 const RECENT_INCIDENTS_PER_DRIVER = 20;
@@ -43,12 +42,9 @@ const prepareLoadIncidents = (db: Executor) =>
   db
     .select({
       ...getTableColumns(incidents),
-      driverName: drivers.displayName,
-      vehiclePlate: vehicles.plate,
+      ...selectRecordNames(db, incidents),
     })
     .from(incidents)
-    .innerJoin(drivers, eq(drivers.id, incidents.driverId))
-    .innerJoin(vehicles, eq(vehicles.id, incidents.vehicleId))
     .where(
       matchIds(
         incidents,

@@ -1,10 +1,15 @@
 import type { PhotoFields, PhotoOwnerType } from '@vanround/contract';
 import type { DispatchEventType } from '@vanround/contract/dispatch';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { DriverScope } from '../context';
+import { batchLookups } from '../database/batch.util';
 import type { Executor } from '../database/database';
-import { createRowPlaceholders, getOnlyRow } from '../database/query.util';
+import {
+  createRowPlaceholders,
+  getOnlyRow,
+  matchAny,
+} from '../database/query.util';
 import { createAppendEventsCtes } from '../event/event.repository';
 import { incidents } from '../incident/incident.table';
 import { requireFound } from '../shared/problem-error';
@@ -25,19 +30,18 @@ function defineOwner(
 ) {
   return {
     prepareFind: (db: Executor) =>
-      db
-        .select({
-          photoIds: table.photoIds,
-          pendingPhotoIds: table.pendingPhotoIds,
-        })
-        .from(table)
-        .where(
-          and(
-            eq(table.id, sql.placeholder('ownerId')),
-            eq(table.driverId, sql.placeholder('driverId')),
-          ),
-        )
-        .prepare(`find_${ownerType}_photo_ids`),
+      batchLookups(
+        db
+          .select({
+            id: table.id,
+            driverId: table.driverId,
+            photoIds: table.photoIds,
+            pendingPhotoIds: table.pendingPhotoIds,
+          })
+          .from(table)
+          .where(matchAny(table.id, sql.placeholder('ids')))
+          .prepare(`find_${ownerType}_photo_ids`),
+      ),
 
     // One statement inserts the photo, takes it off the owner's pending list
     // and emits the event: a transaction would triple the round trips.
@@ -92,10 +96,11 @@ export async function getPhotoOwner(
   { db, driverId }: DriverScope,
   { ownerType, ownerId }: PhotoFields,
 ) {
-  const [owner] = await db
-    .getPrepared(OWNERS[ownerType].prepareFind)
-    .execute({ ownerId, driverId });
-  return requireFound(owner, 'ownerType and ownerId');
+  const owner = await db.getPrepared(OWNERS[ownerType].prepareFind)(ownerId);
+  return requireFound(
+    owner?.driverId === driverId ? owner : undefined,
+    'ownerType and ownerId',
+  );
 }
 
 /** Returns false if the photo's id, or its angle in the shift, is already taken. */

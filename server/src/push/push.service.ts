@@ -5,10 +5,7 @@ import {
 } from '@vanround/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import {
-  getSessionCutoff,
-  matchValidSessions,
-} from '../auth/session.repository';
+import { isSessionValid } from '../auth/session.repository';
 import { sessions } from '../auth/session.table';
 import type { Context } from '../context';
 import { devices } from '../device/device.table';
@@ -43,24 +40,19 @@ export async function deliverPush(
   payload: unknown,
 ) {
   const { driverId, message } = payloadSchema.parse(payload);
-  const signedInDevices = await db
-    .select({
-      pushToken: devices.pushToken,
-      notifications: devices.notifications,
-    })
+  const rows = await db
+    .select({ device: devices, session: sessions })
     .from(devices)
     .innerJoin(sessions, eq(sessions.id, devices.sessionId))
     .innerJoin(drivers, eq(drivers.id, devices.driverId))
-    .where(
-      and(
-        eq(devices.driverId, driverId),
-        eq(drivers.status, 'active'),
-        matchValidSessions(getSessionCutoff(clock)),
-      ),
-    );
+    .where(and(eq(devices.driverId, driverId), eq(drivers.status, 'active')));
   await Promise.all(
-    signedInDevices.map(async ({ pushToken, notifications }) => {
-      if (pushToken && notifications[message.type]) {
+    rows.map(async ({ device: { pushToken, notifications }, session }) => {
+      if (
+        pushToken &&
+        notifications[message.type] &&
+        isSessionValid(session, clock)
+      ) {
         await push?.send({ pushToken, message });
       }
     }),

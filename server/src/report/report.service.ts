@@ -2,6 +2,7 @@ import { PHOTO_ANGLES, type IncidentType } from '@vanround/contract';
 import type { DispatchIncident } from '@vanround/contract/dispatch';
 import { and, desc, eq, lte, or } from 'drizzle-orm';
 import type { FleetScope } from '../context';
+import { matchId } from '../database/query.util';
 import { loadInOrder, loadOne } from '../database/record-loader';
 import { getFleet } from '../fleet/fleet.service';
 import { loadIncidents } from '../incident/incident.repository';
@@ -45,6 +46,17 @@ async function findPreviousCheckIn(
   return shift;
 }
 
+/** A phone sends an incident ahead of its other records, its check-in included. */
+async function isOwnCheckInPending(
+  scope: FleetScope,
+  { shiftId }: DispatchIncident,
+) {
+  return (
+    shiftId !== null &&
+    (await scope.db.$count(shifts, matchId(shifts, scope, shiftId))) === 0
+  );
+}
+
 export async function renderIncidentReport(
   scope: FleetScope,
   id: string,
@@ -62,6 +74,7 @@ export async function renderIncidentReport(
     vehicle: await loadOne(scope, loadVehicles, incident.vehicleId),
     typeLabel: INCIDENT_TYPE_LABELS[incident.type],
     checkIn: await findPreviousCheckIn(scope, incident),
+    isOwnCheckInPending: await isOwnCheckInPending(scope, incident),
     angles: PHOTO_ANGLES,
     generatedAt: scope.clock.now(),
     formatTime: (time: string | number) => timeFormat.format(new Date(time)),

@@ -20,11 +20,10 @@ import {
   matchIds,
   matchOptional,
 } from '../database/query.util';
-import { drivers } from '../driver/driver.table';
+import { selectRecordNames } from '../fleet/record-names.util';
 import { attachPhotos } from '../photo/photo.repository';
 import { requireFound } from '../shared/problem-error';
 import { isClockSuspect } from '../shared/time.util';
-import { vehicles } from '../vehicle/vehicle.table';
 import { OPEN_END, shifts, type ShiftRow } from './shift.table';
 
 const prepareInsertShift = (db: Executor) =>
@@ -129,14 +128,8 @@ function hasSuspectTimes({
 
 const prepareLoadShifts = (db: Executor) =>
   db
-    .select({
-      ...getTableColumns(shifts),
-      driverName: drivers.displayName,
-      vehiclePlate: vehicles.plate,
-    })
+    .select({ ...getTableColumns(shifts), ...selectRecordNames(db, shifts) })
     .from(shifts)
-    .innerJoin(drivers, eq(drivers.id, shifts.driverId))
-    .innerJoin(vehicles, eq(vehicles.id, shifts.vehicleId))
     .where(
       matchIds(
         shifts,

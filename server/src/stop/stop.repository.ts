@@ -12,37 +12,25 @@ import { proofs, stopChanges, stops } from './stop.table';
 
 /** Omits the signatures, which are large and have their own links. */
 async function listProofs(db: Executor, stopRows: { id: string }[]) {
-  const {
-    id,
-    fleetId,
-    driverId,
-    stopId,
-    kind,
-    photoIds,
-    barcodeValue,
-    capturedAt,
-    receivedAt,
-  } = proofs;
   return db
     .select({
-      id,
-      fleetId,
-      driverId,
-      stopId,
-      kind,
-      photoIds,
-      barcodeValue,
-      capturedAt,
-      receivedAt,
+      id: proofs.id,
+      driverId: proofs.driverId,
+      stopId: proofs.stopId,
+      kind: proofs.kind,
+      photoIds: proofs.photoIds,
+      barcodeValue: proofs.barcodeValue,
+      capturedAt: proofs.capturedAt,
+      receivedAt: proofs.receivedAt,
     })
     .from(proofs)
     .where(
       matchAny(
-        stopId,
+        proofs.stopId,
         stopRows.map(stop => stop.id),
       ),
     )
-    .orderBy(capturedAt, id);
+    .orderBy(proofs.capturedAt, proofs.id);
 }
 
 /** The stops as a driver sees them, in route order. */

@@ -1,5 +1,6 @@
 import * as driverApi from '@vanround/contract';
 import * as dispatchApi from '@vanround/contract/dispatch';
+import { z } from 'zod';
 
 export const SECURITY_SCHEMES = {
   accessToken: {
@@ -20,8 +21,7 @@ export const SECURITY_SCHEMES = {
   },
 } as const;
 
-/** The schemas that get a name in the document, and so in generated clients. */
-export const NAMED_SCHEMAS = {
+const NAMED_SCHEMAS = {
   AssignedVehicle: driverApi.assignedVehicleSchema,
   Bootstrap: driverApi.bootstrapSchema,
   Device: driverApi.deviceSchema,
@@ -47,3 +47,10 @@ export const NAMED_SCHEMAS = {
   DispatchStop: dispatchApi.dispatchStopSchema,
   DispatchEvent: dispatchApi.dispatchEventSchema,
 };
+
+/** Makes these schemas named components, and so named types in generated clients. */
+export function registerSchemaNames() {
+  for (const [id, schema] of Object.entries(NAMED_SCHEMAS)) {
+    z.globalRegistry.add(schema, { id });
+  }
+}

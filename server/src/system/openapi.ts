@@ -4,7 +4,6 @@ import {
   problemSchema,
   type ProblemCode,
 } from '@vanround/contract';
-import { dispatchEventSchema } from '@vanround/contract/dispatch';
 import { z } from 'zod';
 import {
   createDocument,
@@ -14,7 +13,7 @@ import {
 } from 'zod-openapi';
 import type { AuthKind, Route } from '../http/route';
 import { groupBy } from '../shared/collection.util';
-import { NAMED_SCHEMAS, SECURITY_SCHEMES } from './openapi-components';
+import { registerSchemaNames, SECURITY_SCHEMES } from './openapi-components';
 
 const AUTH_DESCRIPTIONS: Record<
   AuthKind,
@@ -116,6 +115,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
 }
 
 export function createOpenApiDocument(routes: Route[], publicUrl: string) {
+  registerSchemaNames();
   const paths: ZodOpenApiPathsObject = {};
   for (const route of routes) {
     const path = route.path.replace(':id', '{id}');
@@ -132,12 +132,16 @@ export function createOpenApiDocument(routes: Route[], publicUrl: string) {
           summary:
             'An event, signed as the Standard Webhooks specification defines',
           requestBody: {
-            content: { 'application/json': { schema: dispatchEventSchema } },
+            content: {
+              'application/json': {
+                schema: { $ref: '#/components/schemas/DispatchEvent' },
+              },
+            },
           },
           responses: { '2XX': { description: 'Any other answer is retried' } },
         },
       },
     },
-    components: { schemas: NAMED_SCHEMAS, securitySchemes: SECURITY_SCHEMES },
+    components: { securitySchemes: SECURITY_SCHEMES },
   });
 }

@@ -148,6 +148,13 @@ export function connectTestFleet(
     return events;
   }
 
+  async function listFlaggedShiftIds(): Promise<string[]> {
+    const { items } = await requireSuccess(
+      api.get('/dispatch/shifts?needsReview=true'),
+    );
+    return items.map((shift: { id: string }) => shift.id);
+  }
+
   return {
     fleetId,
     apiKey,
@@ -161,6 +168,7 @@ export function connectTestFleet(
     createJob,
     sendTip,
     listEvents,
+    listFlaggedShiftIds,
     listEventTypes: async (recordId: string) =>
       (await listEvents())
         .filter(event => event.data.id === recordId)

@@ -1,5 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { PHOTO_ANGLES, type Photo, type PhotoFields } from '@vanround/contract';
+import {
+  PHOTO_ANGLES,
+  type Incident,
+  type Photo,
+  type PhotoFields,
+} from '@vanround/contract';
 import { requireSuccess, type ApiClient } from './api-client';
 
 /** A grey image of 8 by 8 pixels. */
@@ -55,6 +60,23 @@ export function buildPhotoForm(
     'photo.jpg',
   );
   return form;
+}
+
+/** The form of the incident's first photo. */
+export function buildIncidentPhoto(
+  incident: Incident,
+  content?: Buffer,
+  overrides?: Partial<PhotoOverrides>,
+) {
+  return buildPhotoForm(
+    {
+      id: incident.photoIds[0]!,
+      ownerType: 'incident',
+      ownerId: incident.id,
+      ...overrides,
+    },
+    content,
+  );
 }
 
 /** Uploads every photo that a shift or an incident names. */
