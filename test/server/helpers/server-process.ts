@@ -6,11 +6,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
+import { scripts } from '../../../package.json';
 import { createTestDatabase } from './test-database';
 
 type Environment = Record<string, string | undefined>;
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+
+/** The heap limits of `npm run server`, so that benchmarks measure what is deployed. */
+const SERVER_HEAP_FLAGS = scripts.server.match(/--max-\S+/g) ?? [];
 
 function createSpawnOptions(environment: Environment) {
   return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment } };
@@ -43,11 +47,16 @@ export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 export async function spawnServer(
   scriptPath: string,
   environment: Environment,
+  nodeFlags: string[] = [],
 ) {
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', scriptPath], {
-    ...createSpawnOptions(environment),
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = spawn(
+    process.execPath,
+    [...nodeFlags, '--require', 'tsx/cjs', scriptPath],
+    {
+      ...createSpawnOptions(environment),
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   const exited = once(child, 'exit');
   let url: string | undefined;
   for await (const line of createInterface({ input: child.stdout })) {
@@ -116,7 +125,11 @@ export async function createDeployment(overrides: Environment = {}) {
         '--time-zone=Europe/Berlin',
       ),
     async startServer() {
-      const server = await spawnServer('server/main.ts', environment);
+      const server = await spawnServer(
+        'server/main.ts',
+        environment,
+        SERVER_HEAP_FLAGS,
+      );
       servers.push(server);
       return server;
     },
