@@ -1,6 +1,6 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LoginRequest } from '@vanround/contract';
+import { ignoreError } from '../../../src/core/utils/async.util';
 import { createRuntime } from '../../../src/store/create-runtime';
 import { createAppProcess } from '../fakes/app-process';
 import { createHttpDevices } from '../fakes/http-devices';
@@ -61,6 +61,9 @@ export function createRealTimePhone(serverUrl: string) {
 
 /** A timer of the killed app must not keep the benchmark's process alive. */
 function startTimer(callback: () => void, delayMs: number): () => void {
-  const timer = setTimeout(callback, delayMs).unref();
-  return () => clearTimeout(timer);
+  const abortController = new AbortController();
+  const options = { ref: false, signal: abortController.signal };
+  // The promise rejects only when the timer is cancelled.
+  sleep(delayMs, undefined, options).then(callback, ignoreError);
+  return () => abortController.abort();
 }
