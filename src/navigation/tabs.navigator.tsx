@@ -15,17 +15,28 @@ import { VehicleListScreen } from '../modules/vehicle/screens/vehicle-list/vehic
 import { Icon, type IconName } from '../shared/components';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { TOUCH_SIZE, useColors } from '../shared/theme/theme';
+import { TabLabel } from './tab-label.component';
 import { usePushLinks } from './use-push-links.hook';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function createIconRenderer(
+function createTabOptions(
+  title: string,
   focusedIcon: IconName,
   icon: IconName,
-): BottomTabNavigationOptions['tabBarIcon'] {
-  return ({ focused, color }) => (
-    <Icon name={focused ? focusedIcon : icon} color={color} size={26} />
-  );
+  badge?: { count: number; label: string },
+): BottomTabNavigationOptions {
+  return {
+    title,
+    // On iOS, the default label adds English words in every language.
+    tabBarAccessibilityLabel: badge?.count ? `${title}, ${badge.label}` : title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? focusedIcon : icon} color={color} size={26} />
+    ),
+    tabBarLabel: ({ color }) => (
+      <TabLabel title={title} color={color} badgeCount={badge?.count} />
+    ),
+  };
 }
 
 export function TabsNavigator() {
@@ -43,9 +54,7 @@ export function TabsNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.softText,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
         tabBarStyle: {
           height: TOUCH_SIZE.mainAction + insets.bottom,
           paddingTop: 3,
@@ -55,38 +64,30 @@ export function TabsNavigator() {
       <Tabs.Screen
         name="Home"
         component={HomeScreen}
-        options={{
-          title: t('home.title'),
-          tabBarIcon: createIconRenderer('home', 'home-outline'),
-        }}
+        options={createTabOptions(t('home.title'), 'home', 'home-outline')}
       />
       <Tabs.Screen
         name="Jobs"
         component={JobListScreen}
-        options={{
-          title: t('job.title'),
-          tabBarIcon: createIconRenderer('cube', 'cube-outline'),
-        }}
+        options={createTabOptions(t('job.title'), 'cube', 'cube-outline')}
       />
       <Tabs.Screen
         name="Vehicles"
         component={VehicleListScreen}
-        options={{
-          title: t('vehicle.title'),
-          tabBarIcon: createIconRenderer('bus', 'bus-outline'),
-        }}
+        options={createTabOptions(t('vehicle.title'), 'bus', 'bus-outline')}
       />
       <Tabs.Screen
         name="Account"
         component={AccountScreen}
-        options={{
-          title: t('account.title'),
-          tabBarIcon: createIconRenderer('person', 'person-outline'),
-          ...(unreadTipCount > 0 && {
-            tabBarBadge: unreadTipCount,
-            tabBarAccessibilityLabel: `${t('account.title')}, ${t('account.tips.unreadCount', { count: unreadTipCount })}`,
-          }),
-        }}
+        options={createTabOptions(
+          t('account.title'),
+          'person',
+          'person-outline',
+          {
+            count: unreadTipCount,
+            label: t('account.tips.unreadCount', { count: unreadTipCount }),
+          },
+        )}
       />
     </Tabs.Navigator>
   );

@@ -7,6 +7,7 @@ import {
   type Colors,
 } from '../theme/theme';
 import { AppText } from './app-text.component';
+import { useIsLargeText } from './font-scale-limit.component';
 import { Icon, type IconName } from './icon.component';
 import { Touchable } from './touchable.component';
 
@@ -65,6 +66,7 @@ export function Button({
     useColors(),
     isDisabled ? 'disabled' : variant,
   );
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
@@ -74,7 +76,7 @@ export function Button({
       style={[styles.button, isMainAction && styles.mainAction, surface]}
     >
       {isBusy && <ActivityIndicator color={color} aria-hidden />}
-      {!isBusy && icon && (
+      {!isBusy && !isLargeText && icon && (
         <Icon name={icon} color={color} size={isMainAction ? 24 : 22} />
       )}
       <AppText

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStylesHook, RADIUS, SPACING, TOUCH_SIZE } from '../theme/theme';
 import { AppText } from './app-text.component';
+import { useIsLargeText } from './font-scale-limit.component';
 import { Touchable } from './touchable.component';
 
 interface ChoiceChipsProps<Value extends string> {
@@ -8,6 +9,8 @@ interface ChoiceChipsProps<Value extends string> {
   options: { value: Value; label: string }[];
   selectedValue: Value | null;
   onSelect(value: Value): void;
+  /** Gives the chips equal widths, unless large text needs more. */
+  isTwoColumn?: boolean;
 }
 
 /** The chips wrap, so that none is hidden behind a swipe. */
@@ -16,8 +19,10 @@ export function ChoiceChips<Value extends string>({
   options,
   selectedValue,
   onSelect,
+  isTwoColumn = false,
 }: ChoiceChipsProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -28,9 +33,17 @@ export function ChoiceChips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
+            style={[
+              styles.chip,
+              isTwoColumn && !isLargeText && styles.halfWidthChip,
+              isSelected && styles.selectedChip,
+            ]}
           >
-            <AppText variant="label" style={isSelected && styles.selectedLabel}>
+            <AppText
+              variant="label"
+              isCentered
+              style={isSelected && styles.selectedLabel}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -45,7 +58,8 @@ const useStyles = createStylesHook(colors => ({
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
-    minWidth: TOUCH_SIZE.button,
+    // At most three in a row, so that five chips leave none alone.
+    minWidth: '28%',
     minHeight: TOUCH_SIZE.minimum,
     alignItems: 'center',
     justifyContent: 'center',
@@ -55,6 +69,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  halfWidthChip: { flexBasis: '40%', minHeight: TOUCH_SIZE.button },
   selectedChip: {
     borderColor: colors.brand.text,
     backgroundColor: colors.brand.text,

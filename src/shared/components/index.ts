@@ -8,6 +8,7 @@ export * from './confirmation-sheet.component';
 export * from './crash-boundary.component';
 export * from './detail-row.component';
 export * from './double-tap-guard.component';
+export * from './font-scale-limit.component';
 export * from './icon-button.component';
 export * from './icon.component';
 export * from './language-sheet.component';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement.hook';
 import { SPACING, useColors, type Tone } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { IconCircle, type IconName } from './icon.component';
@@ -12,7 +13,7 @@ interface MessageViewProps {
   children?: ReactNode;
 }
 
-/** A centred empty, error or success state. */
+/** A centred empty, error or success state. Screen readers announce one whose `tone` is `warning`. */
 export function MessageView({
   icon,
   tone,
@@ -20,6 +21,7 @@ export function MessageView({
   message,
   children,
 }: MessageViewProps) {
+  useAnnouncement(tone === 'warning' ? title : undefined);
   return (
     <View style={styles.container}>
       <View style={styles.summary}>

@@ -7,10 +7,9 @@ export interface PillProps {
   label: string;
   icon: IconName;
   tone: Tone;
-  maxFontScale?: number;
 }
 
-export function Pill({ label, icon, tone, maxFontScale }: PillProps) {
+export function Pill({ label, icon, tone }: PillProps) {
   const { text, tint } = useColors()[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
@@ -18,7 +17,7 @@ export function Pill({ label, icon, tone, maxFontScale }: PillProps) {
       <AppText
         variant="label"
         tone={tone}
-        maxFontSizeMultiplier={maxFontScale}
+
         style={styles.label}
       >
         {label}

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SPACING, TOUCH_SIZE } from '../theme/theme';
 import { AppText } from './app-text.component';
+import {
+  FontScaleLimit,
+  MAX_FIXED_FONT_SCALE,
+} from './font-scale-limit.component';
 import { IconButton } from './icon-button.component';
-
-/** Headers do not scroll, so their text grows less than the content's. */
-export const MAX_HEADER_FONT_SCALE = 1.3;
 
 /** Below the top inset, at the default font scale. */
 export const HEADER_HEIGHT = TOUCH_SIZE.minimum + 2 * SPACING.small;
@@ -38,26 +39,19 @@ export function ScreenHeader({
           style={styles.backButton}
         />
       )}
-      <View style={styles.text}>
-        <AppText
-          variant="heading"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
+      <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+        <View style={styles.text}>
+          <AppText variant="heading" role="heading" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {accessory}
+          {subtitle ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {accessory}
+      </FontScaleLimit>
     </View>
   );
 }

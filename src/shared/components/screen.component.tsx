@@ -12,6 +12,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SPACING } from '../theme/theme';
+import {
+  FontScaleLimit,
+  MAX_FIXED_FONT_SCALE,
+} from './font-scale-limit.component';
 
 interface LayoutProps {
   /** Fixed above the content, normally a `ScreenHeader`. It handles the top inset. */
@@ -64,7 +68,9 @@ export function Screen({ header, footer, ...scrollProps }: ScreenProps) {
             style={footerStyle}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+              {footer}
+            </FontScaleLimit>
           </View>
         </KeyboardStickyView>
       )}
@@ -86,12 +92,18 @@ export function ListScreen<Item extends { id: string }>({
     <View style={pageStyle}>
       {header}
       <FlatList
+        // Lets a hardware keyboard scroll a list that holds no control.
+        tabIndex={0}
         initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={contentStyle}
         {...listProps}
       />
-      {footer && <View style={footerStyle}>{footer}</View>}
+      {footer && (
+        <View style={footerStyle}>
+          <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>{footer}</FontScaleLimit>
+        </View>
+      )}
     </View>
   );
 }

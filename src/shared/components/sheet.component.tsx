@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, RADIUS, SPACING } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Button } from './button.component';
+import { FontScaleLimit, MAX_FONT_SCALE } from './font-scale-limit.component';
 
 export interface SheetProps {
   title: string;
@@ -67,16 +68,19 @@ export function Sheet({
                 { paddingBottom: insets.bottom + SPACING.card },
               ]}
             >
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
-              {message ? <AppText tone="neutral">{message}</AppText> : null}
-              {children}
-              <Button
-                variant="secondary"
-                label={closeLabel ?? t('common.cancel')}
-                onPress={onClose}
-              />
+              {/* A sheet scrolls, even if a footer renders it. */}
+              <FontScaleLimit value={MAX_FONT_SCALE}>
+                <AppText variant="title" role="heading">
+                  {title}
+                </AppText>
+                {message ? <AppText tone="neutral">{message}</AppText> : null}
+                {children}
+                <Button
+                  variant="secondary"
+                  label={closeLabel ?? t('common.cancel')}
+                  onPress={onClose}
+                />
+              </FontScaleLimit>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../hooks/use-is-large-text.hook';
 import { SPACING, useColors, type Tone } from '../theme/theme';
 import { AppText } from './app-text.component';
 import { Card } from './card.component';
+import { useIsLargeText } from './font-scale-limit.component';
 import { Icon, IconCircle, type IconName } from './icon.component';
 
 export interface SummaryRowProps {
@@ -62,7 +62,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.small,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // No flexGrow: Yoga gives a row's only flexible child a basis of 0, and the row would never wrap.
+  text: { flexShrink: 1, gap: 2 },
 });

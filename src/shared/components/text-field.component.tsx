@@ -8,7 +8,8 @@ import {
   TOUCH_SIZE,
   useColors,
 } from '../theme/theme';
-import { AppText, MAX_FONT_SCALE } from './app-text.component';
+import { AppText } from './app-text.component';
+import { MAX_FONT_SCALE } from './font-scale-limit.component';
 import { Icon, type IconName } from './icon.component';
 
 export interface TextFieldProps extends TextInputProps {

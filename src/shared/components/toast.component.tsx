@@ -1,13 +1,11 @@
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { RADIUS, SPACING, useColors } from '../theme/theme';
+import { FLOATING_SHADOW, RADIUS, SPACING, useColors } from '../theme/theme';
 import { AppText } from './app-text.component';
+import { MAX_FIXED_FONT_SCALE } from './font-scale-limit.component';
 import { Icon } from './icon.component';
-import {
-  HEADER_HEIGHT,
-  MAX_HEADER_FONT_SCALE,
-} from './screen-header.component';
+import { HEADER_HEIGHT } from './screen-header.component';
 
 type ToastTone = 'good' | 'bad';
 
@@ -44,7 +42,7 @@ function ToastMessage({
       />
       <AppText
         variant="strong"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={[styles.message, { color: colors.inverseText }]}
       >
         {message}
@@ -78,6 +76,7 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: 14,
     borderRadius: RADIUS.button,
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function createFormatters(locale: string) {
   }
 
   const formatTime = createDateFormatter(TIME_OPTIONS);
-  const formatDateTime = createDateFormatter({
+  const formatShortDateTime = createDateFormatter({
     day: 'numeric',
     month: 'short',
     ...TIME_OPTIONS,
@@ -35,6 +35,14 @@ export function createFormatters(locale: string) {
     day: 'numeric',
     month: 'long',
   });
+
+  /** Has no-break spaces, so that a line never ends between the day and the month. */
+  function formatDateTime(
+    timestamp: string | number,
+    timeZone?: string,
+  ): string {
+    return formatShortDateTime(timestamp, timeZone).replace(/ /g, '\u00a0');
+  }
 
   return {
     formatTime,

@@ -77,6 +77,7 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export const PRESSED_STYLE = { opacity: 0.65 };
+export const FLOATING_SHADOW = '0 6px 18px rgba(4, 7, 13, 0.3)';
 
 export function useIsDarkTheme(): boolean {
   return useColorScheme() === 'dark';

@@ -18,7 +18,13 @@ import {
   useColors,
 } from '../../../shared/theme/theme';
 
-export function SignInLayout({ children }: { children: ReactNode }) {
+export function SignInLayout({
+  footer,
+  children,
+}: {
+  footer: ReactNode;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -26,7 +32,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   return (
     <>
-      <Screen>
+      <Screen footer={footer}>
         <Touchable
           aria-label={`${t('common.language')}: ${languageName}`}
           onPress={() => setIsLanguageSheetOpen(true)}
@@ -36,13 +42,13 @@ export function SignInLayout({ children }: { children: ReactNode }) {
           <AppText variant="label">{languageName}</AppText>
         </Touchable>
         <View style={styles.content}>
-          <Logo size={76} />
-          <View style={styles.titles}>
+          <View style={styles.brand}>
+            <Logo size={64} />
             <AppText variant="display" role="heading">
               {t('common.appName')}
             </AppText>
-            <AppText tone="neutral">{t('auth.subtitle')}</AppText>
           </View>
+          <AppText tone="neutral">{t('auth.subtitle')}</AppText>
           {children}
         </View>
       </Screen>
@@ -67,5 +73,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.card,
   },
   content: { flexGrow: 0.6, justifyContent: 'center', gap: SPACING.card },
-  titles: { gap: SPACING.tiny, marginBottom: SPACING.tiny },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
 }));

@@ -6,7 +6,6 @@ import {
   ScreenHeader,
 } from '../../../shared/components';
 import { useDevices } from '../../../shared/context/devices.context';
-import { useAnnouncement } from '../../../shared/hooks/use-announcement.hook';
 
 export function CameraBlocker({
   title,
@@ -17,7 +16,6 @@ export function CameraBlocker({
 }) {
   const { t } = useTranslation();
   const { permissions } = useDevices();
-  useAnnouncement(t('photo.blocker.title'));
   return (
     <Screen
       header={<ScreenHeader title={title} onBack={onBack} />}

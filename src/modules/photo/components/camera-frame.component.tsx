@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   Button,
+  FontScaleLimit,
   IconButton,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
 } from '../../../shared/components';
 import { useAnnouncement } from '../../../shared/hooks/use-announcement.hook';
 import { FIXED_COLORS, SPACING } from '../../../shared/theme/theme';
@@ -88,36 +89,32 @@ export function CameraFrame({
         </View>
       )}
       <View style={[styles.header, { paddingTop: insets.top + SPACING.small }]}>
-        <View style={styles.headerRow}>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color={FIXED_COLORS.white}
-            onPress={onClose}
-            style={[styles.controlSize, styles.control]}
-          />
-          <View style={styles.titles}>
-            <AppText
-              variant="title"
-              role="heading"
-              isCentered
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.text}
-            >
-              {title}
-            </AppText>
-            <AppText
-              variant="caption"
-              isCentered
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.text}
-            >
-              {subtitle}
-            </AppText>
+        <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+          <View style={styles.headerRow}>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color={FIXED_COLORS.white}
+              onPress={onClose}
+              style={[styles.controlSize, styles.control]}
+            />
+            <View style={styles.titles}>
+              <AppText
+                variant="title"
+                role="heading"
+                isCentered
+                style={styles.text}
+              >
+                {title}
+              </AppText>
+              <AppText variant="caption" isCentered style={styles.text}>
+                {subtitle}
+              </AppText>
+            </View>
+            <TorchButton preview={preview} />
           </View>
-          <TorchButton preview={preview} />
-        </View>
-        {headerAccessory}
+          {headerAccessory}
+        </FontScaleLimit>
       </View>
       <View aria-hidden style={styles.guide}>
         {!preview.failure && guide}

@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { AppText, MAX_HEADER_FONT_SCALE } from '../../../shared/components';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../../../shared/components';
 import { FIXED_COLORS } from '../../../shared/theme/theme';
 import { cameraStyles } from './camera.style';
 
@@ -16,7 +16,7 @@ export function CameraHint({
       <AppText
         variant="strong"
         isCentered
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={cameraStyles.hintText}
       >
         {text}

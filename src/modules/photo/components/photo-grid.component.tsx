@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Icon,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   Touchable,
   type IconName,
 } from '../../../shared/components';
@@ -63,7 +63,7 @@ export function PhotoTile({
         variant="label"
         tone="neutral"
         isCentered
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
         {caption}
       </AppText>

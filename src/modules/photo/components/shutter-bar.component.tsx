@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   Icon,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   Touchable,
 } from '../../../shared/components';
 import {
@@ -88,7 +88,7 @@ export function ShutterBar({
           >
             <AppText
               variant="strong"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               numberOfLines={1}
               style={styles.nextLabel}
             >

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  MAX_HEADER_FONT_SCALE,
-  Pill,
-  Touchable,
-  type PillProps,
-} from '../../../shared/components';
+import { Pill, Touchable, type PillProps } from '../../../shared/components';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { TOUCH_SIZE } from '../../../shared/theme/theme';
 import { selectUnsentCount } from '../store/outbox.slice';
@@ -41,7 +36,7 @@ export function SyncIndicator() {
       onPress={() => navigation.navigate('Uploads')}
       style={styles.target}
     >
-      <Pill {...useSyncPill()} maxFontScale={MAX_HEADER_FONT_SCALE} />
+      <Pill {...useSyncPill()} />
     </Touchable>
   );
 }

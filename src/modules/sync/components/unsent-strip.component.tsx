@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import {
   AppText,
   Icon,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   Touchable,
 } from '../../../shared/components';
 import { useStackNavigation } from '../../../shared/navigation/routes';
@@ -38,14 +38,14 @@ export function UnsentStrip() {
         <AppText
           variant="strong"
           tone={tone}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {t('sync.pending', { count: unsentCount })}
         </AppText>
         <AppText
           variant="caption"
           tone={tone}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {parkedCount > 0
             ? t('sync.needsAttention', { count: parkedCount })

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   Sheet,
   TextField,
   type TextFieldProps,
@@ -40,7 +40,7 @@ export function MileageField({
         hint={t('mileage.lastReading', { km: currentKm })}
         style={styles.input}
         accessory={
-          <AppText tone="neutral" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <AppText tone="neutral" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {input.status === 'valid'
               ? t('mileage.unitWithIncrease', { km: input.km - currentKm })
               : t('mileage.unit')}

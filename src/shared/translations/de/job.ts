@@ -99,7 +99,7 @@ export const job: Section<'de', 'job'> = {
     scanSubtitle: 'Auf den Barcode richten',
     refusal: {
       too_many_proofs:
-        'Mehr Nachweise passen nicht zu diesem Stopp. Entferne erst einen.',
+        'Mehr Nachweise sind bei diesem Stopp nicht möglich. Entferne erst einen.',
       signature_too_short: 'Bitte zuerst im Feld unterschreiben',
       signature_too_large:
         'Die Unterschrift hat zu viele Linien. Bitte löschen und neu unterschreiben.',

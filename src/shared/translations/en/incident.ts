@@ -89,7 +89,7 @@ export const incident = {
     none: 'No known damage',
     count_one: 'Known damage: {{count}} report',
     count_other: 'Known damage: {{count}} reports',
-    advice: 'See anything else? Report it before you drive.',
+    advice: 'Report anything new before you drive.',
     reportNew: 'Report new damage',
   },
 };

@@ -18,10 +18,10 @@ export const vehicle = {
   reminder: {
     title: 'Service reminders',
     none: 'No service due',
-    dueInKm: 'in {{km, number}}\u00a0km',
+    dueInKm: 'in {{km, number}} km',
     dueNow: 'due now',
     dueOnDate: 'on {{date}}',
-    overdueByKm: '{{km, number}}\u00a0km overdue',
+    overdueByKm: '{{km, number}} km overdue',
     overdueSinceDate: 'was due on {{date}}',
     eitherLimit: '{{first}} or {{second}}',
     summary: '{{kind}} {{due}}',

@@ -1,4 +1,4 @@
-// Machine-translated from English. The glossary is in docs/languages.md.
+// Machine-translated from English. The glossary is in LOOK.md.
 import type { Translation } from '../section.interface';
 import { account } from './account';
 import { auth } from './auth';

@@ -4,7 +4,7 @@ import type { Section } from '../section.interface';
 export const reasons: Section<'ro', 'reasons'> = {
   shift_already_open: 'Ai deja o tură deschisă',
   vehicle_not_assigned: 'Acest vehicul nu îți este alocat',
-  vehicle_out_of_service: 'Vehiculul este scos din uz',
+  vehicle_out_of_service: 'Vehiculul este scos din circulație',
   vehicle_in_use: 'Vehiculul este folosit de alt șofer',
   photos_missing: 'Ai nevoie de toate cele șase poze ca să începi',
   draft_stale:

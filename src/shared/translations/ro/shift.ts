@@ -12,8 +12,8 @@ export const shift: Section<'ro', 'shift'> = {
   underReview: 'Dispecerul va verifica această tură',
   photoProgress: 'Poza {{number}} din {{total}}',
   scan: {
-    title: 'Scanează vehiculul',
-    subtitle: 'Țintește codul QR',
+    title: 'Scanează codul',
+    subtitle: 'Codul QR de pe vehicul',
     hint: 'Se scanează automat',
     checking: 'Se verifică vehiculul…',
     listAge: 'Lista ta de vehicule e din {{time}}',

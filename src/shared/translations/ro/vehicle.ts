@@ -10,7 +10,7 @@ export const vehicle: Section<'ro', 'vehicle'> = {
   emptyMessage: 'Cere-i unul dispecerului.',
   detailTitle: 'Vehicul',
   goneMessage: 'Vorbește cu dispecerul dacă mai ai nevoie de el.',
-  outOfService: 'Scos din uz',
+  outOfService: 'Scos din circulație',
   tuv: {
     valid: 'TÜV {{month}}',
     expiring_one: 'TÜV în {{count}} zi',

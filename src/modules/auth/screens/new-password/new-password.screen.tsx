@@ -29,12 +29,20 @@ export function NewPasswordScreen({
         />
       }
       footer={
-        <Button
-          isMainAction
-          label={t('auth.newPassword.submit')}
-          isBusy={viewModel.isSubmitting}
-          onPress={viewModel.submitForm}
-        />
+        <>
+          {viewModel.failure && (
+            <Banner
+              tone="bad"
+              message={t(`auth.failure.${viewModel.failure}`)}
+            />
+          )}
+          <Button
+            isMainAction
+            label={t('auth.newPassword.submit')}
+            isBusy={viewModel.isSubmitting}
+            onPress={viewModel.submitForm}
+          />
+        </>
       }
     >
       <AppText tone="neutral">{t('auth.newPassword.message')}</AppText>
@@ -52,9 +60,6 @@ export function NewPasswordScreen({
         returnKeyType="go"
         onSubmitEditing={viewModel.submitForm}
       />
-      {viewModel.failure && (
-        <Banner tone="bad" message={t(`auth.failure.${viewModel.failure}`)} />
-      )}
     </Screen>
   );
 }

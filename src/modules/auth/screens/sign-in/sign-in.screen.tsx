@@ -28,7 +28,21 @@ export function SignInScreen({
     (sessionStatus === 'inactive' ? 'inactive' : undefined);
 
   return (
-    <SignInLayout>
+    <SignInLayout
+      footer={
+        <>
+          {failure && (
+            <Banner tone="bad" message={t(`auth.failure.${failure}`)} />
+          )}
+          <Button
+            isMainAction
+            label={t('auth.signIn')}
+            isBusy={viewModel.isSubmitting}
+            onPress={viewModel.submitForm}
+          />
+        </>
+      }
+    >
       {sessionStatus === 'expired' && !failure && (
         <Banner tone="warning" message={t('auth.sessionExpired')} />
       )}
@@ -50,13 +64,6 @@ export function SignInScreen({
         testID="password-input"
         returnKeyType="go"
         onSubmitEditing={viewModel.submitForm}
-      />
-      {failure && <Banner tone="bad" message={t(`auth.failure.${failure}`)} />}
-      <Button
-        isMainAction
-        label={t('auth.signIn')}
-        isBusy={viewModel.isSubmitting}
-        onPress={viewModel.submitForm}
       />
       <AppText variant="caption" isCentered>
         {t('auth.forgotPassword')}

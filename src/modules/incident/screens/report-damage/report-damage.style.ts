@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../../../shared/theme/theme';
+import { SPACING, TOUCH_SIZE } from '../../../../shared/theme/theme';
 
 export const reportDamageStyles = StyleSheet.create({
   vehicleTile: {
@@ -8,15 +8,28 @@ export const reportDamageStyles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  typeGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
+  typeGrid: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.medium,
+  },
   typeTile: {
     flexGrow: 1,
     flexBasis: '40%',
-    minHeight: 112,
+    minHeight: 88,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    padding: SPACING.medium,
+    gap: SPACING.tiny,
+    padding: SPACING.small,
   },
   fullWidthTypeTile: { flexBasis: '100%' },
+  lastTypeTile: {
+    flexBasis: '100%',
+    minHeight: TOUCH_SIZE.button,
+    flexDirection: 'row',
+    gap: SPACING.medium,
+  },
+  typeLabel: { flexShrink: 1 },
 });

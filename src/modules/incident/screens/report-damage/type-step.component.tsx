@@ -8,9 +8,9 @@ import {
   Plate,
   Screen,
   ScreenHeader,
+  useIsLargeText,
   WrapRow,
 } from '../../../../shared/components';
-import { useIsLargeText } from '../../../../shared/hooks/use-is-large-text.hook';
 import { useColors } from '../../../../shared/theme/theme';
 import { INCIDENT_ICONS } from '../../components/incident-icons.constant';
 import type { IncidentDraft } from '../../store/incident-draft.slice';
@@ -68,14 +68,15 @@ export function TypeStep({
             style={[
               styles.typeTile,
               isSingleColumn && styles.fullWidthTypeTile,
+              type === 'other' && styles.lastTypeTile,
             ]}
           >
             <Icon
               name={INCIDENT_ICONS[type]}
               color={colors.brand.text}
-              size={42}
+              size={38}
             />
-            <AppText variant="strong" isCentered>
+            <AppText variant="strong" isCentered style={styles.typeLabel}>
               {t(`incident.type.${type}`)}
             </AppText>
           </Card>

@@ -1,10 +1,6 @@
 import type { Job } from '@vanround/contract';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  MAX_HEADER_FONT_SCALE,
-} from '../../../../shared/components';
+import { AppText, Button } from '../../../../shared/components';
 import { useJobChange } from '../../hooks/use-job-change.hook';
 import { getStopProgress } from '../../utils/job-progress.util';
 
@@ -16,11 +12,7 @@ export function CompleteJobButton({ job }: { job: Job }) {
   return (
     <>
       {openStopCount > 0 && (
-        <AppText
-          variant="caption"
-          isCentered
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <AppText variant="caption" isCentered>
           {t('job.detail.openStops', { count: openStopCount })}
         </AppText>
       )}

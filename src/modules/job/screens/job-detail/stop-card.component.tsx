@@ -5,7 +5,7 @@ import {
   AppText,
   Card,
   Icon,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   WrapRow,
 } from '../../../../shared/components';
 import { useColors } from '../../../../shared/theme/theme';
@@ -30,7 +30,7 @@ export const StopCard = memo(({ stop, onOpenStop }: StopCardProps) => {
         <AppText
           variant="heading"
           tone={tone}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {stop.sequence}
         </AppText>

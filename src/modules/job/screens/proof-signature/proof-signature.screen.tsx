@@ -5,8 +5,9 @@ import {
   AppText,
   Banner,
   Button,
+  FontScaleLimit,
   LeaveDraftSheet,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   ScreenHeader,
 } from '../../../../shared/components';
 import { useDevices } from '../../../../shared/context/devices.context';
@@ -33,38 +34,38 @@ export function ProofSignatureScreen({
         subtitle={stop.address}
         onBack={navigation.goBack}
       />
-      <View style={styles.content}>
-        <AppText variant="strong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {t('job.signature.prompt')}
-        </AppText>
-        <View style={styles.pad}>
-          <SignaturePad
-            key={viewModel.padKey}
-            onChange={viewModel.changeSignature}
+      <FontScaleLimit value={MAX_FIXED_FONT_SCALE}>
+        <View style={styles.content}>
+          <AppText variant="strong">{t('job.signature.prompt')}</AppText>
+          <View style={styles.pad}>
+            <SignaturePad
+              key={viewModel.padKey}
+              onChange={viewModel.changeSignature}
+            />
+            {viewModel.refusal && (
+              <View style={styles.refusal}>
+                <Banner
+                  tone="bad"
+                  message={t(`job.proof.refusal.${viewModel.refusal}`)}
+                />
+              </View>
+            )}
+          </View>
+          <Button
+            variant="secondary"
+            icon="backspace-outline"
+            label={t('job.signature.clear')}
+            onPress={viewModel.clearSignature}
           />
-          {viewModel.refusal && (
-            <View style={styles.refusal}>
-              <Banner
-                tone="bad"
-                message={t(`job.proof.refusal.${viewModel.refusal}`)}
-              />
-            </View>
-          )}
+          <Button
+            isMainAction
+            icon="checkmark"
+            label={t('job.signature.save')}
+            isBusy={viewModel.isSaving}
+            onPress={viewModel.saveSignature}
+          />
         </View>
-        <Button
-          variant="secondary"
-          icon="backspace-outline"
-          label={t('job.signature.clear')}
-          onPress={viewModel.clearSignature}
-        />
-        <Button
-          isMainAction
-          icon="checkmark"
-          label={t('job.signature.save')}
-          isBusy={viewModel.isSaving}
-          onPress={viewModel.saveSignature}
-        />
-      </View>
+      </FontScaleLimit>
       {viewModel.isLeaveSheetOpen && (
         <LeaveDraftSheet
           title={t('job.signature.leaveTitle')}

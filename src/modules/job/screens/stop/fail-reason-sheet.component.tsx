@@ -15,6 +15,7 @@ export function FailReasonSheet({ onConfirm, onClose }: FailReasonSheetProps) {
   return (
     <Sheet title={t('job.stop.failTitle')} onClose={onClose}>
       <ChoiceChips<FailReason>
+        isTwoColumn
         label={t('job.stop.reason')}
         options={FAIL_REASONS.map(value => ({
           value,

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  MAX_HEADER_FONT_SCALE,
-} from '../../../../shared/components';
+import { AppText, Button } from '../../../../shared/components';
 import { useAnnouncement } from '../../../../shared/hooks/use-announcement.hook';
 import { FailReasonSheet } from './fail-reason-sheet.component';
 import { useStopStyles } from './stop.style';
@@ -32,13 +28,7 @@ export function StatusButtons({ viewModel }: { viewModel: StopViewModel }) {
         />
       )}
       {isProofErrorVisible && (
-        <AppText
-          role="alert"
-          variant="label"
-          tone="bad"
-          isCentered
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <AppText role="alert" variant="label" tone="bad" isCentered>
           {error}
         </AppText>
       )}

@@ -17,6 +17,7 @@ export function UploadsScreen({ navigation }: StackScreenProps<'Uploads'>) {
   const { formatDateTime } = useFormatters();
   const viewModel = useUploadsViewModel();
   const { items, lastSyncAt, itemToDiscard } = viewModel;
+  const hasSendableItem = items.some(item => item.status !== 'parked');
 
   return (
     <>
@@ -37,9 +38,9 @@ export function UploadsScreen({ navigation }: StackScreenProps<'Uploads'>) {
         footer={
           <Button
             isMainAction
-            icon={items.length > 0 ? 'cloud-upload-outline' : 'refresh'}
+            icon={hasSendableItem ? 'cloud-upload-outline' : 'refresh'}
             label={
-              items.length > 0 ? t('sync.uploads.sendNow') : t('common.refresh')
+              hasSendableItem ? t('sync.uploads.sendNow') : t('common.refresh')
             }
             isBusy={viewModel.isSyncing}
             onPress={viewModel.startSync}
