@@ -1,9 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import {
-  getHeading,
-  openCheckInCamera,
-  takePhotos,
-} from './flows/check-in.flow';
+import { openCheckInCamera, takePhotos } from './flows/check-in.flow';
+import { getHeading } from './flows/navigation.flow';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone, fleet }) => phone.signIn(fleet.driver));

@@ -1,13 +1,13 @@
 import { getFleetDate } from '../../dev/fleet/fleet-client';
 import {
   ANGLE_TITLES,
-  getHeading,
   openCheckInCamera,
   openCheckInReview,
   scanVehicle,
   takePhotos,
 } from './flows/check-in.flow';
-import { chooseOption, takeDamagePhotos } from './flows/incident.flow';
+import { takeDamagePhotos } from './flows/incident.flow';
+import { chooseOption, getHeading } from './flows/navigation.flow';
 import { waitUntilSynced } from './flows/sync.flow';
 import { startTapCounter } from './flows/tap-counter';
 import { expect, test } from './support/fixtures';

@@ -1,11 +1,11 @@
 import {
   ANGLE_TITLES,
-  getHeading,
   scanVehicle,
   signInOnShift,
   takePhotos,
 } from './flows/check-in.flow';
 import { openDamageReview } from './flows/incident.flow';
+import { getCard, getHeading } from './flows/navigation.flow';
 import { waitUntilStored, waitUntilSynced } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 
@@ -87,6 +87,16 @@ test.describe('a damage report with one photo', () => {
 
     await expect(phone.getButton('End shift')).toBeVisible();
     expect(await phone.listFilePaths()).toEqual([]);
+  });
+
+  test('is kept when the question about it is cancelled', async ({ phone }) => {
+    await phone.tapButton('Back');
+    await phone.tapButton('Keep for later');
+
+    await phone.tapButton('Report damage');
+    await phone.tapButton('Cancel');
+
+    await expect(getCard(phone, 'Not submitted')).toBeVisible();
   });
 
   test('is replaced by a new report only after a question', async ({

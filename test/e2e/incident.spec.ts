@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { getHeading, signInOnShift, takePhotos } from './flows/check-in.flow';
+import { signInOnShift, takePhotos } from './flows/check-in.flow';
 import {
-  chooseOption,
   openDamageCamera,
   openDamageReview,
   reportDamage,
   takeDamagePhotos,
 } from './flows/incident.flow';
+import { chooseOption, getHeading, getOption } from './flows/navigation.flow';
 import { getUnsentStrip, waitUntilSynced } from './flows/sync.flow';
 import { startTapCounter } from './flows/tap-counter';
 import { expect, test } from './support/fixtures';
@@ -140,9 +140,7 @@ test.describe('on shift', () => {
 
     await phone.tapButton(/Change van/);
 
-    await expect(
-      phone.screen.getByRole('radio', { name: fleet.vehicle.plate }),
-    ).toBeChecked();
+    await expect(getOption(phone, fleet.vehicle.plate)).toBeChecked();
   });
 
   test('a double tap on submit creates one incident', async ({

@@ -1,6 +1,6 @@
 import { getFleetDate } from '../../dev/fleet/fleet-client';
 import { openNewJob } from './flows/job.flow';
-import { getCard, getTab } from './flows/navigation.flow';
+import { chooseOption, getCard, getTab } from './flows/navigation.flow';
 import { expect, test } from './support/fixtures';
 
 function createWindow(dayOffset: number) {
@@ -40,7 +40,7 @@ test('the status filter hides the other jobs', async ({ phone, fleet }) => {
     All: ['NL-2', 'NL-1'],
   };
   for (const [name, texts] of Object.entries(expectedTexts)) {
-    await phone.screen.getByRole('radio', { name }).click();
+    await chooseOption(phone, name);
     await expect(phone.getText(/^(NL-|No jobs)/)).toHaveText(texts);
   }
 });

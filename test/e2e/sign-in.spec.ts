@@ -1,5 +1,6 @@
-import { getHeading, signInOnShift } from './flows/check-in.flow';
+import { signInOnShift } from './flows/check-in.flow';
 import { reportDamage } from './flows/incident.flow';
+import { getHeading } from './flows/navigation.flow';
 import {
   getSyncIndicator,
   signOut,

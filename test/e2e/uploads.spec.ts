@@ -1,5 +1,5 @@
 import { signInOnShift } from './flows/check-in.flow';
-import { reportDamage } from './flows/incident.flow';
+import { crashDamageCamera, reportDamage } from './flows/incident.flow';
 import { getSyncIndicator, waitUntilSynced } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 
@@ -22,6 +22,23 @@ test.describe('the uploads screen', () => {
     await expect(phone.getText('Last try: No connection')).toBeVisible();
     await expect(phone.getText(/^Next try at \d\d:\d\d$/)).toBeVisible();
     await expect(phone.getText(/^Last sync: /)).toBeVisible();
+  });
+
+  test('says what each item is waiting for', async ({ phone }) => {
+    await expect(phone.getText('Waiting for signal')).toBeVisible();
+    await expect(phone.getText('Goes after: Damage report')).toBeVisible();
+  });
+
+  test('keeps Back clear of a toast', async ({ phone }) => {
+    const toast = phone.getText(/^Could not update/);
+    await phone.tapButton('Send now');
+    // Waits for the end of its animation.
+    await toast.hover();
+
+    const backBox = (await phone.getButton('Back').boundingBox())!;
+    const toastBox = (await toast.boundingBox())!;
+
+    expect(toastBox.y).toBeGreaterThan(backBox.y + backBox.height);
   });
 
   test('names a Wi-Fi login page, and sends on "Send now" once it is gone', async ({
@@ -86,13 +103,7 @@ test('a crash in a screen shows a way back and keeps the outbox', async ({
   phone,
   fleet,
 }) => {
-  await phone.screen.evaluate(() => {
-    window.simulator.devices.PhotoCamera = () => {
-      throw new Error('Injected render failure');
-    };
-  });
-  await phone.tapButton('Report damage');
-  await phone.screen.getByRole('radio', { name: 'Glass' }).click();
+  await crashDamageCamera(phone);
 
   await phone.tapButton('Back to Home');
 

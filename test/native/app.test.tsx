@@ -1,12 +1,18 @@
 import {
   act,
+  fireEvent,
   render,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
 import axios from 'axios';
-import { BackHandler, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Modal,
+  StyleSheet,
+} from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createNativeDevices } from '../../src/native/create-native-devices';
@@ -27,7 +33,7 @@ const ANGLE_TITLES = [
   'Cargo area',
 ];
 
-let deployment, serverUrl, fleet, vehicle;
+let deployment, serverUrl, fleet, vehicle, job;
 let backListeners: (() => boolean | null | undefined)[] = [];
 
 async function pressButton(name: string | RegExp, role = 'button') {
@@ -44,10 +50,13 @@ function isBehindDoubleTapGuard(element): boolean {
   );
 }
 
-/** As on Android, the listener that was added last is asked first. */
+/** As on Android, an open modal gets the press, or else the listeners do, the last added first. */
 async function pressHardwareBack() {
+  const modal = screen.UNSAFE_queryByType(Modal);
   await act(async () =>
-    [...backListeners].reverse().some(listener => listener()),
+    modal
+      ? modal.props.onRequestClose()
+      : [...backListeners].reverse().some(listener => listener()),
   );
 }
 
@@ -63,6 +72,23 @@ async function takeCheckInPhotos(titles: string[]) {
     await findHeading(title);
     await pressButton('Take photo');
   }
+}
+
+async function openSignaturePad() {
+  await pressButton(/^Jobs/);
+  await pressButton(new RegExp(job.reference));
+  await pressButton('Start job');
+  await pressButton(new RegExp(job.stops[0].address));
+  await pressButton('Arrived');
+  await pressButton('Add signature');
+  return screen.findByTestId('signature-page');
+}
+
+async function openMileageField() {
+  await pressButton(/^Vehicles/);
+  await pressButton(new RegExp(vehicle.plate));
+  await pressButton('Update mileage');
+  return screen.findByLabelText('Odometer reading');
 }
 
 beforeAll(async () => {
@@ -88,6 +114,7 @@ beforeEach(async () => {
   phone.captureContent = await createSceneJpeg({ shortSide: 1080 });
   vehicle = await fleet.createVehicle();
   const driver = await fleet.createDriver({ vehicleIds: [vehicle.id] });
+  job = await fleet.createJob(driver.id);
   // Jest has no XMLHttpRequest.
   const devices = {
     ...createNativeDevices({ serverUrl, hasMapsKey: false, push: null }),
@@ -163,4 +190,75 @@ describe("Android's back button", () => {
 
     expect(await findHeading('What happened?')).toBeOnTheScreen();
   });
+
+  it('leaves an empty signature pad without a question', async () => {
+    await openSignaturePad();
+
+    await pressHardwareBack();
+
+    expect(await findHeading('Proof of delivery')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a signature', async () => {
+    fireEvent(
+      await openSignaturePad(),
+      'stroke',
+      '<path d="M 0,0 C 0,0 90,9 90,9"></path>',
+    );
+
+    await pressHardwareBack();
+
+    expect(await findHeading('Discard this signature?')).toBeOnTheScreen();
+  });
+
+  it('leaves an empty mileage form without a question', async () => {
+    await openMileageField();
+
+    await pressHardwareBack();
+
+    expect(await findHeading('Mileage history')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a typed mileage', async () => {
+    await userEvent.paste(await openMileageField(), '50120');
+
+    await pressHardwareBack();
+    await pressButton('Discard');
+
+    expect(await findHeading('Mileage history')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet and keeps the input under it', async () => {
+    await userEvent.paste(await openMileageField(), '50120');
+    await pressButton('Back');
+    await findHeading('Discard this reading?');
+
+    await pressHardwareBack();
+
+    expect(screen.queryByText('Discard this reading?')).toBeNull();
+    expect(screen.getByDisplayValue('50120')).toBeOnTheScreen();
+  });
+
+  it('returns to Home from another tab', async () => {
+    await pressButton(/^Vehicles/);
+    await findHeading('Vehicles');
+
+    await pressHardwareBack();
+
+    expect(await findHeading('Home')).toBeOnTheScreen();
+  });
+});
+
+it('announces a refused scan once', async () => {
+  await pressButton('Start shift');
+  await screen.findByRole('switch', { name: 'Torch' });
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+
+  await act(async () => showCodes({ type: 'qr', value: 'UNKNOWN' }));
+  await screen.findByText('This vehicle is not assigned to you');
+
+  expect(announce.mock.calls).toEqual([
+    [expect.stringMatching(/^This vehicle is not assigned to you/)],
+  ]);
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../support/phone';
+import { getHeading } from './navigation.flow';
 
 export const ANGLE_TITLES = [
   'Front',
@@ -9,10 +10,6 @@ export const ANGLE_TITLES = [
   'Dashboard',
   'Cargo area',
 ];
-
-export function getHeading(phone: Phone, name: string) {
-  return phone.screen.getByRole('heading', { name, exact: true });
-}
 
 export async function scanVehicle(phone: Phone, vehicle) {
   await phone.showLabel(vehicle);

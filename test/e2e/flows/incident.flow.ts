@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../support/phone';
-
-export function chooseOption(phone: Phone, name: string) {
-  return phone.screen.getByRole('radio', { name }).click();
-}
+import { chooseOption } from './navigation.flow';
 
 /** Starts on Home during a shift, whose vehicle is preselected. */
 export async function openDamageCamera(phone: Phone, type = 'Scratch or dent') {
@@ -31,4 +28,14 @@ export async function reportDamage(phone: Phone, photoCount = 1) {
   await openDamageReview(phone, photoCount);
   await phone.tapButton('Submit report');
   await expect(phone.getText(/^Report (saved|sent)$/)).toBeVisible();
+}
+
+/** Starts on Home during a shift, and opens a camera that throws while it renders. */
+export async function crashDamageCamera(phone: Phone) {
+  await phone.screen.evaluate(() => {
+    window.simulator.devices.PhotoCamera = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await openDamageCamera(phone);
 }

@@ -7,7 +7,7 @@ import type {
 } from '@vanround/contract/dispatch';
 import type { Phone } from '../support/phone';
 import type { TestFleet } from '../support/test-fleet';
-import { getCard, getTab } from './navigation.flow';
+import { chooseOption, getCard, getTab } from './navigation.flow';
 
 export function fetchJob(fleet: TestFleet, job: Job) {
   return fleet.dispatch.get<DispatchJob>(`/jobs/${job.id}`);
@@ -75,6 +75,6 @@ export async function addBarcode(phone: Phone, value: string) {
 
 export async function failStop(phone: Phone, reason: string) {
   await phone.tapButton('Failed');
-  await phone.screen.getByRole('radio', { name: reason }).click();
+  await chooseOption(phone, reason);
   await phone.tapButton('Mark as failed');
 }

@@ -1,16 +1,25 @@
 import type { Locator } from '@playwright/test';
 import type { Phone } from '../support/phone';
 
-export function getTab(
-  phone: Phone,
-  name: 'Home' | 'Jobs' | 'Vehicles' | 'Account',
-) {
+export function getTab(phone: Phone, name: string) {
   return phone.screen.getByRole('tab', { name });
 }
 
 /** Cards are buttons named by their whole text, of which `text` is a part. */
 export function getCard(phone: Phone, text: string) {
   return phone.screen.getByRole('button', { name: text });
+}
+
+export function getHeading(phone: Phone, name: string) {
+  return phone.screen.getByRole('heading', { name, exact: true });
+}
+
+export function getOption(phone: Phone, name: string) {
+  return phone.screen.getByRole('radio', { name });
+}
+
+export function chooseOption(phone: Phone, name: string) {
+  return getOption(phone, name).click();
 }
 
 /** Taps `button`, and taps the same position again as soon as another screen has replaced it. */

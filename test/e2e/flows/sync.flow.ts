@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../support/phone';
+import { getTab } from './navigation.flow';
 
 export function getSyncIndicator(phone: Phone) {
   return phone.screen
@@ -18,7 +19,7 @@ export async function waitUntilSynced(phone: Phone) {
 }
 
 export async function signOut(phone: Phone) {
-  await phone.screen.getByRole('tab', { name: 'Account' }).click();
+  await getTab(phone, 'Account').click();
   await phone.tapButton('Sign out');
   await phone.screen
     .getByRole('dialog')
