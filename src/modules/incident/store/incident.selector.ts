@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Incident, IncidentRequest } from '@vanround/contract';
 import { sortNewestFirst } from '../../../core/utils/timestamp.util';
 import type { DriverOutboxItem } from '../../sync/interfaces/driver-write.interface';
-import { selectOutboxItems } from '../../sync/store/outbox.slice';
+import { selectIncidentItems } from '../../sync/store/outbox.selector';
 import { selectSnapshot } from '../../sync/store/snapshot.slice';
 import { appendUnsentRecords } from '../../sync/utils/overlay.util';
 
@@ -30,22 +30,16 @@ const selectSubmittedReports = createSelector(
     })),
 );
 
-const selectQueuedReports = createSelector(selectOutboxItems, items =>
-  items.flatMap(({ write, status }): IncidentReport[] =>
-    write.kind === 'incident'
-      ? [
-          {
-            ...write.body,
-            plate: write.label,
-            state: 'queued',
-            pendingPhotoIds: write.body.photoIds,
-            receivedAt: null,
-            acknowledgedAt: null,
-            outboxStatus: status,
-          },
-        ]
-      : [],
-  ),
+const selectQueuedReports = createSelector(selectIncidentItems, items =>
+  items.map(({ write, status }): IncidentReport => ({
+    ...write.body,
+    plate: write.label,
+    state: 'queued',
+    pendingPhotoIds: write.body.photoIds,
+    receivedAt: null,
+    acknowledgedAt: null,
+    outboxStatus: status,
+  })),
 );
 
 export const selectIncidentReports = createSelector(
