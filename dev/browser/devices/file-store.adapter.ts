@@ -41,9 +41,6 @@ export async function openFileStore(
   // getFileUri is synchronous, so the handles are loaded first. Their content stays on disk.
   const filesByPath = new Map(await idb.entries<string, File>(database));
   const urisByPath = new Map<string, string>();
-  filesByPath.forEach((file, path) =>
-    urisByPath.set(path, URL.createObjectURL(file)),
-  );
 
   function getFile(relativePath: string): File {
     const file = filesByPath.get(relativePath);
@@ -53,9 +50,14 @@ export async function openFileStore(
     return file;
   }
 
-  // A missing file has a URI too, which fails to load.
-  const getFileUri = (relativePath: string) =>
-    urisByPath.get(relativePath) ?? 'data:,';
+  function getFileUri(relativePath: string): string {
+    const file = filesByPath.get(relativePath);
+    if (file && !urisByPath.has(relativePath)) {
+      urisByPath.set(relativePath, URL.createObjectURL(file));
+    }
+    // A missing file has a URI too, which fails to load.
+    return urisByPath.get(relativePath) ?? 'data:,';
+  }
 
   return {
     getFile,
@@ -72,7 +74,6 @@ export async function openFileStore(
       const file = new File([content], name, { type: 'image/jpeg' });
       await idb.set(relativePath, file, database);
       filesByPath.set(relativePath, file);
-      urisByPath.set(relativePath, URL.createObjectURL(file));
     },
     getFileSize: async relativePath =>
       filesByPath.get(relativePath)?.size ?? null,

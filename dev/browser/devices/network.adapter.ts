@@ -42,6 +42,8 @@ export function createHttpAdapter(connectivity: Connectivity): AxiosAdapter {
         : link.signal;
 
     try {
+      // On a phone even an immediate failure is a native event, so it arrives in a later task.
+      await new Promise(resolve => setTimeout(resolve));
       link.signal.throwIfAborted();
       return { ...(await sendRequest({ ...config, signal })), config };
     } catch (error) {
