@@ -35,7 +35,7 @@ export const driverRoutes = [
     auth: 'driver',
     body: deletionRequestSchema,
     response: driverSchema,
-    handle: (scope, { body }) => requestDeletion(scope, body.requestedAt),
+    handle: (scope, { body }) => requestDeletion(scope, body),
   }),
   defineRoute({
     method: 'post',
@@ -46,6 +46,7 @@ export const driverRoutes = [
     status: 201,
     response: driverWithPasswordSchema,
     problems: ['username_taken'],
+    refusalRecord: dispatchDriverSchema,
     handle: (scope, { body }) => createDriver(scope, body),
   }),
   defineRoute({

@@ -17,6 +17,8 @@ export const drivers = pgTable(
     mustChangePassword: boolean().notNull(),
     createdAt: isoTimestamp().notNull(),
     deletionRequestedAt: isoTimestamp(),
+    deletionRequestReceivedAt: isoTimestamp(),
+    appliedChangeIds: uuid().array().notNull().default([]),
     erasedAt: isoTimestamp(),
   },
   table => [

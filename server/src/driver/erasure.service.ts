@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { DeletionRequest } from '@vanround/contract';
 import { eq } from 'drizzle-orm';
 import { clearLoginFailures } from '../auth/login-throttle';
 import { sessions } from '../auth/session.table';
@@ -8,21 +9,38 @@ import { loadOne } from '../database/record-loader';
 import { devices } from '../device/device.table';
 import { runWrite } from '../event/write-transaction';
 import { incidents } from '../incident/incident.table';
+import { isSuperseded } from '../shared/time.util';
 import { lockFleetShifts } from '../shift/shift-lock.repository';
 import { shifts } from '../shift/shift.table';
 import { tips } from '../tip/tip.table';
 import { loadDrivers, lockDriver, updateDriverRow } from './driver.repository';
 
-/** The first request counts, because the fleet's legal deadline runs from it. */
-export function requestDeletion(scope: DriverScope, requestedAt: string) {
+/** Of two requests, both succeed and the later timestamp is kept. */
+export function requestDeletion(
+  scope: DriverScope,
+  { changeId, requestedAt }: DeletionRequest,
+) {
   return runWrite(scope, async transaction => {
-    const driver = await lockDriver(transaction, scope.driverId);
-    if (driver.deletionRequestedAt) {
+    const { driverId, now } = transaction;
+    const driver = await lockDriver(transaction, driverId);
+    if (
+      driver.appliedChangeIds.includes(changeId) ||
+      isSuperseded(
+        { deviceTime: requestedAt, receivedAt: now },
+        {
+          deviceTime: driver.deletionRequestedAt,
+          receivedAt: driver.deletionRequestReceivedAt,
+        },
+      )
+    ) {
       return driver;
     }
-    transaction.emitEvent('driver.deletion_requested', driver.id);
-    return updateDriverRow(transaction, driver.id, {
+
+    transaction.emitEvent('driver.deletion_requested', driverId);
+    return updateDriverRow(transaction, driverId, {
       deletionRequestedAt: requestedAt,
+      deletionRequestReceivedAt: now,
+      appliedChangeIds: [...driver.appliedChangeIds, changeId],
     });
   });
 }

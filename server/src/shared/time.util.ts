@@ -23,6 +23,19 @@ export function getEffectiveTime(
   return toTimestamp(Math.min(Date.parse(deviceTime), Date.parse(receivedAt)));
 }
 
+/** True if the stored change, if any, has a later effective time than the incoming one. */
+export function isSuperseded(
+  incoming: { deviceTime: string; receivedAt: string },
+  stored: { deviceTime: string | null; receivedAt: string | null },
+): boolean {
+  return (
+    stored.deviceTime !== null &&
+    stored.receivedAt !== null &&
+    getEffectiveTime(incoming.deviceTime, incoming.receivedAt) <
+      getEffectiveTime(stored.deviceTime, stored.receivedAt)
+  );
+}
+
 export function isClockSuspect(
   deviceTime: string,
   receivedAt: string,

@@ -10,7 +10,7 @@ import {
 import { recordReading } from '../mileage/mileage.service';
 import { queuePush } from '../push/push.service';
 import { ProblemError } from '../shared/problem-error';
-import { getEffectiveTime } from '../shared/time.util';
+import { getEffectiveTime, isSuperseded } from '../shared/time.util';
 import { lockVehicle } from '../vehicle/vehicle.repository';
 import { lockFleetShifts } from './shift-lock.repository';
 import { updateReviewReasons } from './shift-review.service';
@@ -35,19 +35,6 @@ async function closeShift(
   });
   transaction.emitEvent('shift.ended', shift.id);
   return updateReviewReasons(transaction, closedShift);
-}
-
-function isSuperseded(
-  shift: ShiftRow,
-  request: CheckOutRequest,
-  now: string,
-): boolean {
-  return (
-    shift.endedAt !== null &&
-    shift.checkOutReceivedAt !== null &&
-    getEffectiveTime(request.endedAt, now) <
-      getEffectiveTime(shift.endedAt, shift.checkOutReceivedAt)
-  );
 }
 
 async function recordEndMileage(
@@ -78,7 +65,12 @@ export function checkOut(
     if (shift.appliedChangeIds.includes(request.changeId)) {
       return { record: shift, refusal: null };
     }
-    if (isSuperseded(shift, request, transaction.now)) {
+    if (
+      isSuperseded(
+        { deviceTime: request.endedAt, receivedAt: transaction.now },
+        { deviceTime: shift.endedAt, receivedAt: shift.checkOutReceivedAt },
+      )
+    ) {
       return { record: shift, refusal: 'change_superseded' };
     }
 

@@ -18,8 +18,7 @@ export const tipRoutes = [
     auth: 'driver',
     body: tipAcknowledgementRequestSchema,
     response: tipSchema,
-    handle: (scope, { id, body }) =>
-      acknowledgeTip(scope, id, body.acknowledgedAt),
+    handle: (scope, { id, body }) => acknowledgeTip(scope, id, body),
   }),
   defineRoute({
     method: 'post',

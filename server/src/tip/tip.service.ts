@@ -1,5 +1,6 @@
+import type { TipAcknowledgementRequest } from '@vanround/contract';
 import type { CreateTipRequest, TipQuery } from '@vanround/contract/dispatch';
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
 import { listPage } from '../database/pagination';
 import { getOnlyRow, matchIds, matchOptional } from '../database/query.util';
@@ -7,6 +8,7 @@ import { lockWritableDriver } from '../driver/driver.repository';
 import { runWrite } from '../event/write-transaction';
 import { queuePush } from '../push/push.service';
 import { requireFound } from '../shared/problem-error';
+import { isSuperseded } from '../shared/time.util';
 import { tips } from './tip.table';
 
 const RECENT_TIPS_PER_DRIVER = 50;
@@ -51,23 +53,43 @@ export function sendTip(scope: FleetScope, request: CreateTipRequest) {
   });
 }
 
-/** A tip is read once: a later acknowledgement succeeds and changes nothing. */
+/** Of two acknowledgements, both succeed and the later timestamp is kept. */
 export function acknowledgeTip(
   scope: DriverScope,
   id: string,
-  acknowledgedAt: string,
+  { changeId, acknowledgedAt }: TipAcknowledgementRequest,
 ) {
   return runWrite(scope, async transaction => {
-    const { db, driverId } = transaction;
-    const isOwnTip = and(eq(tips.id, id), eq(tips.driverId, driverId));
-    const { rowCount } = await db
-      .update(tips)
-      .set({ acknowledgedAt })
-      .where(and(isOwnTip, isNull(tips.acknowledgedAt)));
-    if (rowCount) {
-      transaction.emitEvent('tip.acknowledged', id);
+    const { db, driverId, now } = transaction;
+    const [row] = await db
+      .select()
+      .from(tips)
+      .where(and(eq(tips.id, id), eq(tips.driverId, driverId)))
+      .for('no key update');
+    const tip = requireFound(row);
+    if (
+      tip.appliedChangeIds.includes(changeId) ||
+      isSuperseded(
+        { deviceTime: acknowledgedAt, receivedAt: now },
+        {
+          deviceTime: tip.acknowledgedAt,
+          receivedAt: tip.acknowledgementReceivedAt,
+        },
+      )
+    ) {
+      return tip;
     }
-    const [tip] = await db.select().from(tips).where(isOwnTip);
-    return requireFound(tip);
+
+    transaction.emitEvent('tip.acknowledged', id);
+    return db
+      .update(tips)
+      .set({
+        acknowledgedAt,
+        acknowledgementReceivedAt: now,
+        appliedChangeIds: [...tip.appliedChangeIds, changeId],
+      })
+      .where(eq(tips.id, id))
+      .returning()
+      .then(getOnlyRow);
   });
 }

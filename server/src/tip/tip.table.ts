@@ -1,4 +1,4 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../database/column.util';
 import { driverRecordColumns } from '../driver/driver.table';
 
@@ -10,6 +10,8 @@ export const tips = pgTable(
     body: text().notNull(),
     sentAt: isoTimestamp().notNull(),
     acknowledgedAt: isoTimestamp(),
+    acknowledgementReceivedAt: isoTimestamp(),
+    appliedChangeIds: uuid().array().notNull().default([]),
   },
   table => [
     index().on(table.fleetId, table.sentAt, table.id),
