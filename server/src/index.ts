@@ -3,6 +3,5 @@ export { createApiKey } from './fleet/api-key.service';
 export { createFleet, listFleets } from './fleet/fleet.service';
 export type { MediaStorage } from './media/media-storage.interface';
 export type { PushDelivery, PushSender } from './push/push-sender.interface';
-export { startServer } from './server';
-export type { RunningServer, ServerOptions, ServerSettings } from './server';
+export { startServer, type ServerSettings } from './server';
 export type { Clock } from './shared/time.util';

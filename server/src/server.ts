@@ -29,7 +29,7 @@ export interface ServerSettings {
   trustedProxies?: string;
 }
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: ServerSettings;
   media: MediaStorage;
   /** Without a sender, no push is queued. */
@@ -38,7 +38,7 @@ export interface ServerOptions {
   clock?: Clock;
 }
 
-export interface RunningServer {
+interface RunningServer {
   /** The address that the server listens on. */
   url: string;
   httpServer: Server;

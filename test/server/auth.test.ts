@@ -11,7 +11,11 @@ import {
   type TestFleet,
   type TestServer,
 } from '.';
-import { expectProblem, test } from './helpers/vitest-fixtures';
+import {
+  expectProblem,
+  repeatConcurrently,
+  test,
+} from './helpers/vitest-fixtures';
 
 const NEW_PASSWORD = 'correct horse battery';
 
@@ -153,6 +157,19 @@ describe('a password change', () => {
     expect((await refreshSession(server, repeat)).status).toBe(200);
   });
 
+  test('that is sent three times at once gives each a working login', async ({
+    server,
+    driver,
+  }) => {
+    const logins = await repeatConcurrently(3, () =>
+      requireSuccess(changePassword(driver)),
+    );
+    const responses = await Promise.all(
+      logins.map(login => refreshSession(server, login)),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
+
   test("revokes the driver's other sessions", async ({ server, driver }) => {
     const otherSession = await signInDriver(server.url, driver);
     await requireSuccess(changePassword(driver));
@@ -177,7 +194,7 @@ describe('a session', () => {
     );
   });
 
-  test('refuses an access token whose expiry was edited', async ({
+  test('refuses an access token that was edited', async ({
     server,
     driver,
   }) => {

@@ -131,3 +131,15 @@ test('drops a finished job after two days, and keeps an open one', async ({
     (await getBootstrap(await signInDriver(server.url, driver))).jobs,
   ).toMatchObject([{ id: openJob.id }]);
 });
+
+test('a blur threshold that no photo could pass is refused', async ({
+  fleet,
+}) => {
+  const { body } = await fleet.api.patch('/dispatch/fleet', {
+    blurThreshold: 100,
+  });
+  expect(body).toMatchObject({
+    status: 400,
+    detail: expect.stringContaining('blurThreshold'),
+  });
+});

@@ -154,6 +154,33 @@ describe('dispatch', () => {
     ]);
   });
 
+  test('extends a route without ids, and the existing stops stay', async ({
+    fleet,
+    driver,
+  }) => {
+    const { job } = await arriveAtFirstStop(fleet, driver);
+    const { body } = await fleet.api.patch(`/dispatch/jobs/${job.id}`, {
+      stops: buildStops(4),
+    });
+    expect(body.stops.map(toRouteStop)).toEqual([
+      ...job.stops.map(toRouteStop),
+      expect.anything(),
+    ]);
+  });
+
+  test('repeats a route with two stops at one address, which changes nothing', async ({
+    fleet,
+    driver,
+  }) => {
+    const { id } = await fleet.createJob(driver.id);
+    const stops = [...buildStops(2), ...buildStops(2)];
+    const [first, second] = await repeatConcurrently(2, () =>
+      requireSuccess(fleet.api.patch(`/dispatch/jobs/${id}`, { stops })),
+    );
+    expect(first.stops).toMatchObject(stops);
+    expect(second).toEqual(first);
+  });
+
   test('cannot remove a finished stop', async ({ fleet, driver }) => {
     const { job, stopPath } = await arriveAtFirstStop(fleet, driver);
     await driver.api.patch(
@@ -162,7 +189,7 @@ describe('dispatch', () => {
     );
     expectProblem(
       await fleet.api.patch(`/dispatch/jobs/${job.id}`, {
-        stops: buildStops(1),
+        stops: job.stops.slice(1).map(toRouteStop),
       }),
       409,
       'invalid_transition',
@@ -197,6 +224,12 @@ describe('dispatch', () => {
       }),
     );
     expect(await fleet.listEventTypes(id)).toEqual(['job.created']);
+  });
+
+  test('is told that a time lacks its offset', async ({ fleet, driver }) => {
+    await expect(
+      fleet.createJob(driver.id, { windowEnd: '2099-03-06T16:00:00' }),
+    ).rejects.toThrow('windowEnd: Expected a time with seconds and an offset');
   });
 
   test('cannot end a window before it starts', async ({ fleet, driver }) => {

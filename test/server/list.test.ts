@@ -57,6 +57,29 @@ test('shifts are filtered', async ({ fleet, driver, otherDriver, vehicle }) => {
   expect(await listIds(fleet, `shifts?from=${boundary}`)).toEqual([flagged.id]);
 });
 
+test('a filter with an empty value is ignored', async ({
+  fleet,
+  driver,
+  vehicle,
+}) => {
+  const { id } = await checkIn(driver, vehicle);
+  expect(await listIds(fleet, 'shifts?driverId=&state=&from=&limit=')).toEqual([
+    id,
+  ]);
+});
+
+test('a time filter may have an unescaped plus in its offset', async ({
+  fleet,
+  driver,
+  vehicle,
+}) => {
+  const { id } = await checkIn(driver, vehicle, {
+    startedAt: '2026-07-01T05:30:00Z',
+  });
+  const period = 'from=2026-07-01T07:00:00+02:00&to=2026-07-01T08:00:00+02:00';
+  expect(await listIds(fleet, `shifts?${period}`)).toEqual([id]);
+});
+
 test('incidents are filtered', async ({
   fleet,
   driver,

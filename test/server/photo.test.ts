@@ -43,6 +43,22 @@ describe('an accepted photo', () => {
     ]);
   });
 
+  test('may have empty values for its optional fields', async ({
+    driver,
+    vehicle,
+  }) => {
+    const form = buildIncidentPhoto(
+      await reportIncident(driver, vehicle),
+      undefined,
+      { angle: 'front', qualityVerdict: 'dark' },
+    );
+    form.set('angle', '');
+    form.set('qualityVerdict', '');
+    expect(
+      await requireSuccess(driver.api.post('/photos', form)),
+    ).toMatchObject({ angle: null, qualityVerdict: 'pass' });
+  });
+
   test('completes its owner once when all arrive twice at once', async ({
     fleet,
     driver,

@@ -83,6 +83,24 @@ describe('the report page', () => {
     ).toEqual([0, 6, 0]);
   });
 
+  test('does not name the other driver who checked the van in', async ({
+    fleet,
+    driver,
+    vehicle,
+  }) => {
+    const colleague = await fleet.createSignedInDriver({
+      displayName: 'Jana Novák',
+      vehicleIds: [vehicle.id],
+    });
+    await checkIn(colleague, vehicle);
+    const html = await fetchReport(
+      fleet,
+      (await reportIncident(driver, vehicle)).id,
+    );
+    expect(html).toContain('Checked in by another driver');
+    expect(html).not.toContain(colleague.displayName);
+  });
+
   test("shows the incident's own check-in when the phone's clock is ahead", async ({
     fleet,
     driver,

@@ -123,7 +123,7 @@ test.for([
   {
     code: 'stop_removed',
     interfere: (api: ApiClient, path: string) =>
-      api.patch(path, { stops: buildStops(1) }),
+      api.patch(path, { stops: buildStops(3).slice(1) }),
   },
 ])(
   'an offline delivery refused with $code keeps its photo',

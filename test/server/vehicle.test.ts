@@ -9,18 +9,25 @@ test('a plate is trimmed and upper-cased', async ({ fleet }) => {
   );
 });
 
-test('a QR code is unique within the fleet', async ({ fleet, vehicle }) => {
-  const { id } = await fleet.createVehicle();
+test("a new vehicle cannot take another's QR code", async ({
+  fleet,
+  vehicle,
+}) => {
   await expect(fleet.createVehicle({ qrCode: vehicle.qrCode })).rejects.toThrow(
     'qr_code_taken',
   );
-  expectProblem(
-    await fleet.api.patch(`/dispatch/vehicles/${id}`, {
-      qrCode: vehicle.qrCode,
-    }),
-    409,
-    'qr_code_taken',
-  );
+});
+
+test('a taken QR code is refused with the vehicle that has it', async ({
+  fleet,
+  vehicle,
+}) => {
+  const { id } = await fleet.createVehicle();
+  const response = await fleet.api.patch(`/dispatch/vehicles/${id}`, {
+    qrCode: vehicle.qrCode,
+  });
+  expectProblem(response, 409, 'qr_code_taken');
+  expect(response.body.record).toEqual(vehicle);
 });
 
 test('a vehicle that returns to service during a shift is in use', async ({

@@ -32,6 +32,6 @@ export const createFleetRequestSchema = z.strictObject({
 export type CreateFleetRequest = z.infer<typeof createFleetRequestSchema>;
 
 export const updateFleetRequestSchema = createFleetRequestSchema
-  .extend({ blurThreshold: z.number().min(0) })
+  .extend({ blurThreshold: z.number().min(0).max(1) })
   .partial();
 export type UpdateFleetRequest = z.infer<typeof updateFleetRequestSchema>;

@@ -36,7 +36,11 @@ export const createJobRequestSchema = z.strictObject({
 export type CreateJobRequest = z.infer<typeof createJobRequestSchema>;
 
 const routeStopSchema = newStopSchema.extend({
-  id: idSchema.optional().describe('An existing stop. Omit for a new one'),
+  id: idSchema
+    .optional()
+    .describe(
+      'An existing stop. If omitted, a stop with the same address and position is kept, or else one is added',
+    ),
 });
 export type RouteStop = z.infer<typeof routeStopSchema>;
 
@@ -55,10 +59,7 @@ export type UpdateJobRequest = z.infer<typeof updateJobRequestSchema>;
 
 /** The query of `GET /jobs`. */
 export const driverJobQuerySchema = pageQuerySchema.extend({
-  status: z.preprocess(
-    status => status || undefined,
-    z.enum(JOB_STATUSES).optional(),
-  ),
+  status: z.enum(JOB_STATUSES).optional(),
 });
 
 export const jobQuerySchema = periodQuerySchema.extend({
@@ -73,7 +74,7 @@ export const dispatchJobSchema = jobSchema.extend({
 });
 export type DispatchJob = z.infer<typeof dispatchJobSchema>;
 
-export const dispatchProofSchema = proofSummarySchema.extend({
+const dispatchProofSchema = proofSummarySchema.extend({
   stopId: idSchema,
   driverId: idSchema,
   photoId: idSchema.nullable(),

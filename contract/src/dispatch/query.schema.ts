@@ -19,9 +19,15 @@ export const pageQuerySchema = z.strictObject({
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
+/** In a query string, an offset's unescaped "+" arrives as a space. */
+const queryTimestampSchema = z.preprocess(
+  value => String(value).replace(/ (?=\d\d:\d\d$)/, '+'),
+  timestampSchema,
+);
+
 /** `from` and `to` apply to the timestamp that the list is sorted by. */
 export const periodQuerySchema = pageQuerySchema.extend({
-  from: timestampSchema.optional().describe('Inclusive'),
-  to: timestampSchema.optional().describe('Exclusive'),
+  from: queryTimestampSchema.optional().describe('Inclusive'),
+  to: queryTimestampSchema.optional().describe('Exclusive'),
 });
 export type PeriodQuery = z.infer<typeof periodQuerySchema>;

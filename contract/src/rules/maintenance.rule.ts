@@ -4,7 +4,7 @@ import { countDaysBetween } from './calendar.rule';
 const WARNING_PERIOD_DAYS = 30;
 const WARNING_DISTANCE_KM = 1_000;
 
-export type TuvStatus = 'expired' | 'expiring' | 'valid';
+type TuvStatus = 'expired' | 'expiring' | 'valid';
 
 /** `tuvValidUntil` is the last valid day. Both arguments are YYYY-MM-DD. */
 export function getTuvStatus(tuvValidUntil: string, today: string): TuvStatus {

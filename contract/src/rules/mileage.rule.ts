@@ -1,5 +1,5 @@
 export const MAX_MILEAGE_INCREASE_KM = 2_000;
-export const UNCONFIRMED_MILEAGE_INCREASE_KM = 1_000;
+const UNCONFIRMED_MILEAGE_INCREASE_KM = 1_000;
 
 export const MILEAGE_REFUSALS = [
   'mileage_below_start',

@@ -1,6 +1,6 @@
 import type { ShiftRefusal } from '../schemas/shift.schema';
 
-export interface ShiftStartFacts {
+interface ShiftStartFacts {
   driverHasOpenShift: boolean;
   isVehicleAssigned: boolean;
   isVehicleOutOfService: boolean;

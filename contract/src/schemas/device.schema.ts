@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from './field.schema';
 
 /** One flag per `PushMessage` type. */
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   job: z.boolean(),
   shift: z.boolean(),
   tip: z.boolean(),
@@ -11,7 +11,7 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 const deviceDetailSchema = createTextSchema(100);
 
-export const deviceDetailsSchema = z.object({
+const deviceDetailsSchema = z.object({
   brand: deviceDetailSchema,
   model: deviceDetailSchema,
   systemName: deviceDetailSchema,

@@ -10,10 +10,15 @@ const hasStorableYear = (value: string) =>
 const YEAR_RANGE_MESSAGE = 'Year must be between 1900 and 9998';
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    abort: true,
+    error:
+      'Expected a time with seconds and an offset, such as 2028-03-06T08:00:00+01:00',
+  })
   .refine(hasStorableYear, YEAR_RANGE_MESSAGE);
 export const dateSchema = z.iso
-  .date()
+  .date({ abort: true, error: 'Expected a date, such as 2028-06-30' })
   .refine(hasStorableYear, YEAR_RANGE_MESSAGE);
 
 export const odometerSchema = z.int().min(0).max(MAX_ODOMETER_KM);

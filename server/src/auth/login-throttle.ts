@@ -6,10 +6,10 @@ import { hashToken } from '../shared/secret.util';
 import { loginAttempts } from './login-attempt.table';
 
 const WINDOW_SECONDS = 15 * 60;
-export const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
-export const MAX_FAILURES_PER_ACCOUNT = 50;
+const MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS = 10;
+const MAX_FAILURES_PER_ACCOUNT = 50;
 /** All the phones of a depot share one address. */
-export const MAX_FAILURES_PER_ADDRESS = 200;
+const MAX_FAILURES_PER_ADDRESS = 200;
 
 export interface LoginThrottle {
   /** Runs `verify` unless a limit is reached, and counts a false result as a failure. */

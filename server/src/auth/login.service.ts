@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { ChangePasswordRequest, LoginRequest } from '@vanround/contract';
 import { eq } from 'drizzle-orm';
-import type { Context, DriverScope, FleetScope } from '../context';
+import type { Context, DriverScope } from '../context';
 import {
   getDriverRow,
   lockDriver,
   updateDriverRow,
 } from '../driver/driver.repository';
 import { drivers, type DriverRow } from '../driver/driver.table';
-import { runWrite } from '../event/write-transaction';
+import { runWrite, type Transaction } from '../event/write-transaction';
 import { ProblemError } from '../shared/problem-error';
 import { generateToken, hashToken } from '../shared/secret.util';
 import { toTimestamp } from '../shared/time.util';
@@ -32,14 +32,23 @@ function isCurrentPassword(
 }
 
 /** Refuses a password that dispatch reset while it was being verified. */
-async function lockVerifiedDriver(
-  transaction: FleetScope,
-  verified: DriverRow,
-) {
-  const current = await lockDriver(transaction, verified.id);
-  if (current.passwordHash !== verified.passwordHash) {
+function assertSamePassword(verified: DriverRow, locked: DriverRow) {
+  if (locked.passwordHash !== verified.passwordHash) {
     throw new ProblemError('invalid_credentials');
   }
+}
+
+async function startSession(transaction: Transaction, driver: DriverRow) {
+  const sessionId = randomUUID();
+  const refreshToken = generateToken(REFRESH_TOKEN_PREFIX);
+  await transaction.db.insert(sessions).values({
+    id: sessionId,
+    fleetId: driver.fleetId,
+    driverId: driver.id,
+    refreshTokenHash: hashToken(refreshToken),
+    lastUsedAt: transaction.now,
+  });
+  return createLoginResponse(transaction, driver, { sessionId, refreshToken });
 }
 
 export async function logIn(
@@ -62,36 +71,50 @@ export async function logIn(
     throw new ProblemError('inactive');
   }
 
-  const sessionId = randomUUID();
-  const refreshToken = generateToken(REFRESH_TOKEN_PREFIX);
-  await runWrite({ ...context, fleetId: driver.fleetId }, async transaction => {
-    await lockVerifiedDriver(transaction, driver);
-    await transaction.db.insert(sessions).values({
-      id: sessionId,
-      fleetId: driver.fleetId,
-      driverId: driver.id,
-      refreshTokenHash: hashToken(refreshToken),
-      lastUsedAt: transaction.now,
-    });
-  });
-  return createLoginResponse(context, driver, { sessionId, refreshToken });
+  return runWrite(
+    { ...context, fleetId: driver.fleetId },
+    async transaction => {
+      assertSamePassword(driver, await lockDriver(transaction, driver.id));
+      return startSession(transaction, driver);
+    },
+  );
 }
 
 /** Gives the calling session a new refresh token and revokes the other sessions. */
+async function savePassword(
+  transaction: Transaction<DriverScope>,
+  passwordHash: string,
+) {
+  const { db, driverId, sessionId } = transaction;
+  const refreshToken = generateToken(REFRESH_TOKEN_PREFIX);
+  await revokeDriverSessions(transaction, driverId, sessionId);
+  await db
+    .update(sessions)
+    .set({ refreshTokenHash: hashToken(refreshToken) })
+    .where(eq(sessions.id, sessionId));
+  const driver = await updateDriverRow(transaction, driverId, {
+    passwordHash,
+    passwordExpiresAt: null,
+    mustChangePassword: false,
+  });
+  return createLoginResponse(transaction, driver, { sessionId, refreshToken });
+}
+
+/** A repeated request is a sign-in, so the tokens of every response stay valid. */
 export async function changePassword(
   scope: DriverScope,
   { currentPassword, newPassword }: ChangePasswordRequest,
   address: string,
 ) {
-  const { driverId, sessionId } = scope;
-  const driver = await getDriverRow(scope, driverId);
-  // After a lost response, the repeated request's newPassword is the current one.
-  const isRepeat = async () =>
-    !driver.mustChangePassword && isCurrentPassword(scope, driver, newPassword);
+  const hasNewPassword = async (row: DriverRow) =>
+    !row.mustChangePassword && isCurrentPassword(scope, row, newPassword);
+
+  const driver = await getDriverRow(scope, scope.driverId);
   const isValid = await scope.loginThrottle.runAttempt(
     { username: driver.authSubject, address },
     async () =>
-      (await isCurrentPassword(scope, driver, currentPassword)) || isRepeat(),
+      (await isCurrentPassword(scope, driver, currentPassword)) ||
+      hasNewPassword(driver),
   );
   if (!isValid) {
     throw new ProblemError('invalid_credentials');
@@ -101,19 +124,12 @@ export async function changePassword(
   }
 
   const passwordHash = await scope.passwordHasher.hash(newPassword);
-  const refreshToken = generateToken(REFRESH_TOKEN_PREFIX);
-  const updatedDriver = await runWrite(scope, async transaction => {
-    await lockVerifiedDriver(transaction, driver);
-    await revokeDriverSessions(transaction, driverId, sessionId);
-    await transaction.db
-      .update(sessions)
-      .set({ refreshTokenHash: hashToken(refreshToken) })
-      .where(eq(sessions.id, sessionId));
-    return updateDriverRow(transaction, driverId, {
-      passwordHash,
-      passwordExpiresAt: null,
-      mustChangePassword: false,
-    });
+  return runWrite(scope, async transaction => {
+    const locked = await lockDriver(transaction, driver.id);
+    if (await hasNewPassword(locked)) {
+      return startSession(transaction, locked);
+    }
+    assertSamePassword(driver, locked);
+    return savePassword(transaction, passwordHash);
   });
-  return createLoginResponse(scope, updatedDriver, { sessionId, refreshToken });
 }

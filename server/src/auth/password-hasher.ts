@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
 export interface PasswordHasher {
   hash(password: string): Promise<string>;
@@ -14,14 +15,7 @@ export interface PasswordHasher {
  * time, so a burst of sign-ins cannot take the thread pool from photo uploads.
  */
 export function createPasswordHasher(): PasswordHasher {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task, task);
-    queueTail = result;
-    return result;
-  }
-
+  const enqueueTask = pLimit(1);
   return {
     hash: password => enqueueTask(() => hash(password)),
     verify: (passwordHash, password) =>

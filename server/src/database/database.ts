@@ -13,7 +13,7 @@ export interface Executor extends NodePgDatabase {
   getPrepared<Statement>(prepare: (db: Executor) => Statement): Statement;
 }
 
-export type IsolationLevel = 'read committed' | 'repeatable read';
+type IsolationLevel = 'read committed' | 'repeatable read';
 
 export interface Database {
   pool: pg.Pool;

@@ -13,6 +13,7 @@ import {
   matchIds,
   matchOptional,
 } from '../database/query.util';
+import { loadInOrder } from '../database/record-loader';
 import { listDevices } from '../device/device.service';
 import { groupBy } from '../shared/collection.util';
 import { ProblemError, requireFound } from '../shared/problem-error';
@@ -88,6 +89,19 @@ export async function loadDrivers(
     ...row,
     devices: devicesByDriver.get(row.id) ?? [],
   }));
+}
+
+/** Returns undefined if the username belongs to another fleet's driver. */
+export async function findDriverByUsername(
+  scope: FleetScope,
+  username: string,
+) {
+  const rows = await scope.db
+    .select({ id: drivers.id })
+    .from(drivers)
+    .where(eq(drivers.authSubject, username));
+  const [driver] = await loadInOrder(scope, loadDrivers, rows);
+  return driver;
 }
 
 export function listDrivers(scope: FleetScope, query: DriverQuery) {

@@ -17,6 +17,7 @@ import { DAY_MS, toTimestamp } from '../shared/time.util';
 import { loadVehicles } from '../vehicle/vehicle.repository';
 import { assignments } from '../vehicle/vehicle.table';
 import {
+  findDriverByUsername,
   loadDrivers,
   lockWritableDriver,
   updateDriverRow,
@@ -58,8 +59,9 @@ export async function createDriver(
       .onConflictDoNothing()
       .returning({ id: drivers.id });
     if (!inserted) {
-      // No record: the username's owner may belong to another fleet.
-      throw new ProblemError('username_taken');
+      throw new ProblemError('username_taken', {
+        record: await findDriverByUsername(transaction, username),
+      });
     }
     transaction.emitEvent('driver.created', inserted.id);
     const driver = await loadOne(transaction, loadDrivers, inserted.id);

@@ -34,7 +34,7 @@ export function runWrite<Scope extends FleetScope, Result>(
   });
 }
 
-export interface WriteOutcome<Stored> {
+interface WriteOutcome<Stored> {
   record: Stored;
   refusal: ProblemCode | null;
 }

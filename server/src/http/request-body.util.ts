@@ -2,12 +2,8 @@ import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream';
 import { MAX_JSON_BYTES } from '@vanround/contract';
 import type { Request } from 'express';
+import getRawBody, { type RawBodyError } from 'raw-body';
 import { ProblemError } from '../shared/problem-error';
-
-/** Returns 0 for a chunked body. */
-export function getContentLength(request: IncomingMessage): number {
-  return Number(request.headers['content-length'] ?? 0);
-}
 
 export function createTooLargeProblem(subject: string, maxBytes: number) {
   return new ProblemError('payload_too_large', {
@@ -15,43 +11,35 @@ export function createTooLargeProblem(subject: string, maxBytes: number) {
   });
 }
 
-function assertJsonSize(byteCount: number) {
-  if (byteCount > MAX_JSON_BYTES) {
-    throw createTooLargeProblem('The JSON body', MAX_JSON_BYTES);
-  }
-}
-
-// express.json() would read an oversized body to its end before refusing it.
-async function readLimitedText(request: IncomingMessage): Promise<string> {
-  assertJsonSize(getContentLength(request));
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    byteCount += chunk.length;
-    assertJsonSize(byteCount);
-    chunks.push(chunk);
-  }
-  return new TextDecoder('utf-8', { fatal: true }).decode(
-    Buffer.concat(chunks),
-  );
+function createInvalidJsonProblem() {
+  return new ProblemError('malformed_request', {
+    detail: 'The body is not valid JSON in UTF-8',
+  });
 }
 
 /** An empty body counts as an empty object. */
 export async function readJsonBody(request: Request): Promise<unknown> {
+  // express.json() would read an oversized body to its end before refusing it.
+  const body = await getRawBody(request, {
+    length: request.get('Content-Length'),
+    limit: MAX_JSON_BYTES,
+  }).catch((error: RawBodyError) => {
+    throw error.type === 'entity.too.large'
+      ? createTooLargeProblem('The JSON body', MAX_JSON_BYTES)
+      : createInvalidJsonProblem();
+  });
+  if (body.length === 0) {
+    return {};
+  }
+  if (!request.is('json')) {
+    throw new ProblemError('malformed_request', {
+      detail: 'Content-Type must be application/json',
+    });
+  }
   try {
-    const text = await readLimitedText(request);
-    if (text && !request.is('json')) {
-      throw new ProblemError('malformed_request', {
-        detail: 'Content-Type must be application/json',
-      });
-    }
-    return text ? JSON.parse(text) : {};
-  } catch (error) {
-    throw error instanceof ProblemError
-      ? error
-      : new ProblemError('malformed_request', {
-          detail: 'The body is not valid JSON in UTF-8',
-        });
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(body));
+  } catch {
+    throw createInvalidJsonProblem();
   }
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { authenticateRequest } from '../auth/authenticate';
 import type { Context } from '../context';
 import { ProblemError } from '../shared/problem-error';
-import { parseInput } from '../shared/validation.util';
+import { parseFormInput, parseInput } from '../shared/validation.util';
 import { readJsonBody } from './request-body.util';
 import type { Route } from './route';
 
@@ -29,7 +29,7 @@ export function createRouteHandler(
   return async (request, response) => {
     const scope = await authenticateRequest(context, route.auth, request);
     const { id } = parseInput(pathSchema, request.params);
-    const query = route.query && parseInput(route.query, request.query);
+    const query = route.query && parseFormInput(route.query, request.query);
     const body =
       route.body && parseInput(route.body, await readJsonBody(request));
 

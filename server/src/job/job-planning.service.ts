@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Job } from '@vanround/contract';
 import type {
   CreateJobRequest,
   UpdateJobRequest,
@@ -11,10 +12,9 @@ import { runWrite } from '../event/write-transaction';
 import { queuePush } from '../push/push.service';
 import { ProblemError } from '../shared/problem-error';
 import { toTimestamp } from '../shared/time.util';
-import { hasRouteChanged, saveRoute } from './job-route.service';
+import { fillStopIds, hasRouteChanged, saveRoute } from './job-route.service';
 import { loadJobs, lockJob, updateJobRow } from './job.repository';
 import { jobs } from './job.table';
-import type { Job } from '@vanround/contract';
 
 function assertValidWindow({
   windowStart,
@@ -82,8 +82,9 @@ export function updateJob(
     };
     assertValidWindow(changes);
 
-    if (stops && hasRouteChanged(job, stops)) {
-      await saveRoute(transaction, job, stops);
+    const route = stops && fillStopIds(job, stops);
+    if (route && hasRouteChanged(job, route)) {
+      await saveRoute(transaction, job, route);
     } else if (!hasChanges(row, changes)) {
       return job;
     }

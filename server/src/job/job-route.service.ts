@@ -9,6 +9,26 @@ import { stops } from '../stop/stop.table';
 
 type JobWithStops = Pick<Job, 'id' | 'stops'>;
 
+/**
+ * Gives each stop without an `id` that of an identical stop which `route` would
+ * otherwise remove, so that sending the same route again changes nothing.
+ */
+export function fillStopIds(
+  job: JobWithStops,
+  route: RouteStop[],
+): RouteStop[] {
+  const usedIds = new Set(route.map(routeStop => routeStop.id));
+  return route.map(routeStop => {
+    const id =
+      routeStop.id ??
+      job.stops.find(
+        stop => !usedIds.has(stop.id) && !hasChanges(stop, routeStop),
+      )?.id;
+    usedIds.add(id);
+    return { ...routeStop, id };
+  });
+}
+
 export function hasRouteChanged(
   job: JobWithStops,
   route: RouteStop[],

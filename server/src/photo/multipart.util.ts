@@ -7,7 +7,7 @@ const FORM_LIMITS = { fields: 20, fieldSize: 1_000, files: 1 };
 /** Room for the text fields and the part headers. */
 export const MAX_FORM_OVERHEAD_BYTES = 100_000;
 
-export interface MultipartUpload {
+interface MultipartUpload {
   fields: Record<string, string>;
   file: Readable;
 }

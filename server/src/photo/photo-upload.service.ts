@@ -9,12 +9,11 @@ import type { DriverScope } from '../context';
 import {
   createTooLargeProblem,
   discardRequestBody,
-  getContentLength,
 } from '../http/request-body.util';
 import { throwStorageProblem } from '../media/storage-problem.util';
 import { ProblemError } from '../shared/problem-error';
 import { toTimestamp } from '../shared/time.util';
-import { parseInput } from '../shared/validation.util';
+import { parseFormInput } from '../shared/validation.util';
 import { MAX_FORM_OVERHEAD_BYTES, readMultipartUpload } from './multipart.util';
 import { getPhotoOwner, insertPhoto } from './photo-owner.repository';
 import { verifyPhotoContent } from './photo-verifier';
@@ -88,11 +87,12 @@ export async function receivePhoto(
   scope: DriverScope,
   request: IncomingMessage,
 ): Promise<Photo> {
-  if (getContentLength(request) > MAX_PHOTO_BYTES + MAX_FORM_OVERHEAD_BYTES) {
+  const contentLength = Number(request.headers['content-length'] ?? 0);
+  if (contentLength > MAX_PHOTO_BYTES + MAX_FORM_OVERHEAD_BYTES) {
     throw createTooLargeProblem('The photo', MAX_PHOTO_BYTES);
   }
   const upload = await readMultipartUpload(request);
-  const fields = parseInput(uploadFieldsSchema, upload.fields);
+  const fields = parseFormInput(uploadFieldsSchema, upload.fields);
   const owner = await getPhotoOwner(scope, fields);
   if (!owner.photoIds.includes(fields.id)) {
     throw new ProblemError('photo_not_expected', {

@@ -2,30 +2,7 @@ import { createHash } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@vanround/contract';
 import { createTooLargeProblem } from '../http/request-body.util';
 import { ProblemError } from '../shared/problem-error';
-
-const START_OF_IMAGE = Buffer.from([0xff, 0xd8, 0xff]);
-const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
-
-/** Recognises a JPEG that is not cut off by its two markers, without decoding it. */
-function createJpegDetector() {
-  let header = Buffer.alloc(0);
-  let previousByte: number | undefined;
-  let hasEndMarker = false;
-
-  return {
-    update(chunk: Buffer) {
-      const missingBytes = START_OF_IMAGE.length - header.length;
-      if (missingBytes > 0) {
-        header = Buffer.concat([header, chunk.subarray(0, missingBytes)]);
-      }
-      hasEndMarker ||=
-        (previousByte === END_OF_IMAGE[0] && chunk[0] === END_OF_IMAGE[1]) ||
-        chunk.includes(END_OF_IMAGE);
-      previousByte = chunk.at(-1) ?? previousByte;
-    },
-    isCompleteJpeg: () => header.equals(START_OF_IMAGE) && hasEndMarker,
-  };
-}
+import { createJpegDetector } from './jpeg-detector';
 
 /**
  * Passes `file` through, and throws instead of ending unless it is a JPEG with

@@ -22,3 +22,12 @@ export function parseInput<Output>(
     .slice(0, MAX_DETAIL_LENGTH);
   throw new ProblemError('malformed_request', { detail });
 }
+
+/** `parseInput` for a query string or a multipart form, where an empty value means none. */
+export function parseFormInput<Output>(
+  schema: z.ZodType<Output>,
+  fields: object,
+): Output {
+  const entries = Object.entries(fields).filter(([, value]) => value !== '');
+  return parseInput(schema, Object.fromEntries(entries));
+}

@@ -13,6 +13,7 @@ import type { DriverScope, FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
 import { matchIds } from '../database/query.util';
+import { loadInOrder } from '../database/record-loader';
 import { requireFound } from '../shared/problem-error';
 import { shifts } from '../shift/shift.table';
 import { assignments, vehicles } from './vehicle.table';
@@ -72,6 +73,17 @@ export async function loadVehiclesForDriver(
     ...row,
     inUseByAnotherDriver: row.holderIds.some(id => id !== scope.driverId),
   }));
+}
+
+export async function findVehicleByQrCode(scope: FleetScope, qrCode: string) {
+  const rows = await scope.db
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(
+      and(eq(vehicles.fleetId, scope.fleetId), eq(vehicles.qrCode, qrCode)),
+    );
+  const [vehicle] = await loadInOrder(scope, loadVehicles, rows);
+  return vehicle;
 }
 
 export function listVehicles(scope: FleetScope, query: VehicleQuery) {

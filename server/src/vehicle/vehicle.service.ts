@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { Vehicle } from '@vanround/contract';
 import type {
   CreateVehicleRequest,
   UpdateVehicleRequest,
@@ -8,10 +9,14 @@ import type { FleetScope } from '../context';
 import { isUniqueViolation } from '../database/database-error.util';
 import { hasChanges } from '../database/query.util';
 import { loadOne } from '../database/record-loader';
-import { runWrite } from '../event/write-transaction';
+import { runWrite, type Transaction } from '../event/write-transaction';
 import { overrideMileage } from '../mileage/mileage-correction.service';
 import { ProblemError } from '../shared/problem-error';
-import { loadVehicles, lockVehicle } from './vehicle.repository';
+import {
+  findVehicleByQrCode,
+  loadVehicles,
+  lockVehicle,
+} from './vehicle.repository';
 import { vehicles } from './vehicle.table';
 
 /** Short and upper-case, which gives a QR code with few, large modules. */
@@ -19,27 +24,38 @@ function generateQrCode(): string {
   return `VR-${randomBytes(8).toString('hex').toUpperCase()}`;
 }
 
-function throwQrCodeProblem(error: unknown): never {
-  throw isUniqueViolation(error) ? new ProblemError('qr_code_taken') : error;
+/** Like `runWrite`, but a duplicate `qrCode` is refused with the vehicle that has it. */
+async function runVehicleWrite(
+  scope: FleetScope,
+  qrCode: string | undefined,
+  write: (transaction: Transaction) => Promise<Vehicle>,
+) {
+  try {
+    return await runWrite(scope, write);
+  } catch (error) {
+    if (qrCode && isUniqueViolation(error)) {
+      throw new ProblemError('qr_code_taken', {
+        record: await findVehicleByQrCode(scope, qrCode),
+      });
+    }
+    throw error;
+  }
 }
 
 export function createVehicle(
   scope: FleetScope,
   request: CreateVehicleRequest,
 ) {
-  return runWrite(scope, async transaction => {
+  return runVehicleWrite(scope, request.qrCode, async transaction => {
     const id = randomUUID();
-    await transaction.db
-      .insert(vehicles)
-      .values({
-        ...request,
-        id,
-        fleetId: scope.fleetId,
-        qrCode: request.qrCode ?? generateQrCode(),
-        initialMileageKm: request.mileageKm,
-        createdAt: transaction.now,
-      })
-      .catch(throwQrCodeProblem);
+    await transaction.db.insert(vehicles).values({
+      ...request,
+      id,
+      fleetId: scope.fleetId,
+      qrCode: request.qrCode ?? generateQrCode(),
+      initialMileageKm: request.mileageKm,
+      createdAt: transaction.now,
+    });
     transaction.emitEvent('vehicle.created', id);
     return loadOne(transaction, loadVehicles, id);
   });
@@ -50,7 +66,7 @@ export function updateVehicle(
   id: string,
   { status, mileageKm, ...details }: UpdateVehicleRequest,
 ) {
-  return runWrite(scope, async transaction => {
+  return runVehicleWrite(scope, details.qrCode, async transaction => {
     const vehicle = await lockVehicle(transaction, id);
     const changes = {
       ...details,
@@ -61,8 +77,7 @@ export function updateVehicle(
       await transaction.db
         .update(vehicles)
         .set(changes)
-        .where(eq(vehicles.id, id))
-        .catch(throwQrCodeProblem);
+        .where(eq(vehicles.id, id));
       transaction.emitEvent('vehicle.updated', id);
     }
     if (mileageKm !== undefined && mileageKm !== vehicle.mileageKm) {

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import type { MediaStorage } from '../../../server/src';
 
-export interface MemoryMedia extends MediaStorage {
+interface MemoryMedia extends MediaStorage {
   /** The content by storage key. */
   files: Map<string, Buffer>;
   /** Set to false to simulate an outage. */

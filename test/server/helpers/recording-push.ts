@@ -1,6 +1,6 @@
 import type { PushDelivery, PushSender } from '../../../server/src';
 
-export interface RecordingPush extends PushSender {
+interface RecordingPush extends PushSender {
   deliveries: PushDelivery[];
 }
 

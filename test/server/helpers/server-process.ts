@@ -41,7 +41,7 @@ export function runEntryPoint(
   });
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 /** Starts a script that prints `{"url": ...}` on a line once it is listening. */
 export async function spawnServer(

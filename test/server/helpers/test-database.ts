@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { dropDatabase, ensureDatabase } from '../../../dev/database';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   /** Runs SQL on a connection of its own and returns the rows. */
   query(text: string, values?: unknown[]): Promise<any[]>;

@@ -32,7 +32,7 @@ export function hashContent(content: Buffer): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
-export type PhotoOverrides = Partial<PhotoFields> &
+type PhotoOverrides = Partial<PhotoFields> &
   Pick<PhotoFields, 'id' | 'ownerType' | 'ownerId'>;
 
 /** The body of `POST /photos`. */
