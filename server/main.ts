@@ -1,15 +1,17 @@
 import { pino } from 'pino';
 import { createDirectoryMedia } from './adapters/directory-media.adapter';
-import { createS3Media } from './adapters/s3-media.adapter';
 import { exitWithError } from './fatal-error';
 import { loadEnvironment, parseSettings, type MediaSettings } from './settings';
 import { startServer, type MediaStorage } from './src';
 import { rethrowWithPrefix } from './src/shared/error.util';
 
 function createMedia(settings: MediaSettings): MediaStorage {
-  return 'directory' in settings
-    ? createDirectoryMedia(settings.directory)
-    : createS3Media(settings);
+  if ('directory' in settings) {
+    return createDirectoryMedia(settings.directory);
+  }
+  // Loaded on demand: the S3 client is a fifth of the server's heap.
+  const adapter: typeof import('./adapters/s3-media.adapter') = require('./adapters/s3-media.adapter');
+  return adapter.createS3Media(settings);
 }
 
 async function main() {

@@ -1,21 +1,15 @@
-import { open } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 
-/** A typical photo is one write, instead of one per network chunk. */
-const WRITE_BATCH_BYTES = 512 * 1024;
+/** A network chunk has at most 64 KiB, so a typical photo is one write. */
+const CHUNKS_PER_WRITE = 16;
 
-async function* batchChunks(content: AsyncIterable<Buffer>) {
-  let batch: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of content) {
-    batch.push(chunk);
-    byteCount += chunk.length;
-    if (byteCount >= WRITE_BATCH_BYTES) {
-      yield { batch, byteCount };
-      batch = [];
-      byteCount = 0;
-    }
+async function writeChunks(handle: FileHandle, chunks: Buffer[]) {
+  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  // A full disk shows as a short write, without an error.
+  const { bytesWritten } = await handle.writev(chunks);
+  if (bytesWritten < byteCount) {
+    throw new Error(`Wrote only ${bytesWritten} of ${byteCount} bytes`);
   }
-  yield { batch, byteCount };
 }
 
 /** Writes a new file and waits until its content is on the disk. */
@@ -25,15 +19,14 @@ export async function writeDurableFile(
 ) {
   const handle = await open(filePath, 'wx', 0o600);
   try {
-    for await (const { batch, byteCount } of batchChunks(content)) {
-      // A full disk shows as a short write, without an error.
-      const { bytesWritten } = await handle.writev(batch);
-      if (bytesWritten < byteCount) {
-        throw new Error(
-          `Wrote only ${bytesWritten} of ${byteCount} bytes to ${filePath}`,
-        );
+    const batch: Buffer[] = [];
+    for await (const chunk of content) {
+      batch.push(chunk);
+      if (batch.length === CHUNKS_PER_WRITE) {
+        await writeChunks(handle, batch.splice(0));
       }
     }
+    await writeChunks(handle, batch.splice(0));
     await handle.sync();
   } finally {
     await handle.close();

@@ -75,7 +75,7 @@ export async function startServer({
 
   try {
     const database = openDatabase(settings.databaseUrl, logger);
-    cleanups.push(() => database.pool.end());
+    cleanups.push(database.close);
     await migrateDatabase(database, logger);
 
     const eventListener = startEventListener(database.pool, logger);

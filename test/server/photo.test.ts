@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@vanround/contract';
+import pg from 'pg';
 import { describe, expect } from 'vitest';
 import {
   buildIncidentPhoto,
@@ -13,6 +14,7 @@ import {
   expectProblem,
   repeatConcurrently,
   test,
+  waitUntil,
 } from './helpers/vitest-fixtures';
 
 describe('an accepted photo', () => {
@@ -158,4 +160,28 @@ describe('a check-in photo', () => {
     await requireSuccess(uploadFront(photoIds[0]!));
     expectProblem(await uploadFront(photoIds[1]!), 409, 'photo_already_stored');
   });
+});
+
+test('a photo is stored while many check-ins wait for a lock', async ({
+  server,
+  driver,
+  vehicle,
+}) => {
+  const form = buildIncidentPhoto(await reportIncident(driver, vehicle));
+  const lockHolder = new pg.Client(server.database.url);
+  await lockHolder.connect();
+  await lockHolder.query('begin; select from vehicles for no key update');
+  const checkIns = repeatConcurrently(20, () => checkIn(driver, vehicle));
+  await waitUntil(async () =>
+    expect(
+      await server.database.query(
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+      ),
+    ).not.toHaveLength(0),
+  );
+
+  const response = await driver.api.post('/photos', form);
+  await lockHolder.end();
+  await checkIns;
+  expect(response.status).toBe(201);
 });

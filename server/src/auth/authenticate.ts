@@ -36,7 +36,7 @@ async function authenticateDriver(
   if (mustChangePassword && !allowTemporaryPassword) {
     throw new ProblemError('password_change_required');
   }
-  return { ...context, fleetId, driverId, sessionId };
+  return { fleetId, driverId, sessionId, ...context };
 }
 
 async function authenticateDispatch(
@@ -47,7 +47,7 @@ async function authenticateDispatch(
   if (!fleetId) {
     throw new ProblemError('unauthenticated');
   }
-  return { ...context, fleetId };
+  return { fleetId, ...context };
 }
 
 function authenticateLink(context: Context, request: Request): FleetScope {
@@ -55,7 +55,7 @@ function authenticateLink(context: Context, request: Request): FleetScope {
   if (!fleetId) {
     throw new ProblemError('link_invalid');
   }
-  return { ...context, fleetId };
+  return { fleetId, ...context };
 }
 
 export async function authenticateRequest(

@@ -47,6 +47,21 @@ export async function findValidSession({ db, clock }: Context, id: string) {
   return session && isSessionValid(session, clock) ? session : undefined;
 }
 
+const prepareSetLastUsedAt = (db: Executor) =>
+  db
+    .update(sessions)
+    .set({ lastUsedAt: sql`${sql.placeholder('lastUsedAt')}` })
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('set_session_last_used_at');
+
+export async function setLastUsedAt(
+  db: Executor,
+  id: string,
+  lastUsedAt: string,
+) {
+  await db.getPrepared(prepareSetLastUsedAt).execute({ id, lastUsedAt });
+}
+
 export async function revokeDriverSessions(
   { db, clock }: Context,
   driverId: string,

@@ -1,12 +1,15 @@
 import type { LoginResponse } from '@vanround/contract';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { getDriverRow } from '../driver/driver.repository';
 import type { DriverRow } from '../driver/driver.table';
 import { ProblemError } from '../shared/problem-error';
 import { toTimestamp } from '../shared/time.util';
 import { signAccessToken } from './access-token';
-import { findValidSession, matchRefreshToken } from './session.repository';
+import {
+  findValidSession,
+  matchRefreshToken,
+  setLastUsedAt,
+} from './session.repository';
 import { sessions } from './session.table';
 
 /** A burst of requests updates `lastUsedAt` once. */
@@ -26,10 +29,7 @@ export async function resumeSession(
   }
   const now = context.clock.now();
   if (now - Date.parse(session.lastUsedAt) >= LAST_USED_RESOLUTION_MS) {
-    await context.db
-      .update(sessions)
-      .set({ lastUsedAt: toTimestamp(now) })
-      .where(eq(sessions.id, session.id));
+    await setLastUsedAt(context.db, session.id, toTimestamp(now));
   }
   return session;
 }

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { serializeError } from '../shared/error.util';
 import { addDefaultUser } from './database-url.util';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 5;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Runs queries, either on the pool or inside one transaction. */
@@ -22,6 +22,7 @@ export interface Database {
     run: (db: Executor) => Promise<Result>,
     isolationLevel?: IsolationLevel,
   ): Promise<Result>;
+  close(): Promise<void>;
 }
 
 function createExecutor(client: pg.Pool | pg.PoolClient): Executor {
@@ -68,6 +69,9 @@ export function createPool(
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(databaseUrl, POOL_SIZE, logger);
+  // A pool of their own, so a burst of transactions that wait for a lock
+  // cannot hold up authentication, uploads and event streams.
+  const transactionPool = createPool(databaseUrl, POOL_SIZE, logger);
   const executors = new WeakMap<pg.PoolClient, Executor>();
 
   return {
@@ -76,7 +80,7 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     // Drizzle's own transaction() cannot reuse prepared statements, and it
     // leaks the connection when BEGIN fails.
     async runTransaction(run, isolationLevel = 'read committed') {
-      const client = await pool.connect();
+      const client = await transactionPool.connect();
       const db = executors.get(client) ?? createExecutor(client);
       executors.set(client, db);
       try {
@@ -92,6 +96,9 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
         );
         throw error;
       }
+    },
+    async close() {
+      await Promise.all([pool.end(), transactionPool.end()]);
     },
   };
 }

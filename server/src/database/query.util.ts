@@ -30,10 +30,18 @@ export function matchAny(
 
 export function matchIds(
   table: FleetTable,
-  { fleetId }: { fleetId: string | Placeholder },
-  ids: string[] | Placeholder,
+  { fleetId }: { fleetId: string },
+  ids: string[],
 ) {
   return and(matchAny(table.id, ids), eq(table.fleetId, fleetId));
+}
+
+/** `matchIds` for a prepared statement that is executed with `fleetId` and `ids`. */
+export function matchIdPlaceholders(table: FleetTable) {
+  return and(
+    matchAny(table.id, sql.placeholder('ids')),
+    eq(table.fleetId, sql.placeholder('fleetId')),
+  );
 }
 
 /** An equality filter that is omitted when `value` is undefined. */

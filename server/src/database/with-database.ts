@@ -13,6 +13,6 @@ export async function withDatabase<Result>(
     await migrateDatabase(database, logger);
     return await run(database);
   } finally {
-    await database.pool.end();
+    await database.close();
   }
 }

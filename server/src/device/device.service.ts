@@ -1,5 +1,6 @@
 import type { Device, DeviceRequest } from '@vanround/contract';
 import { and, eq, getTableColumns, isNotNull, ne } from 'drizzle-orm';
+import { setLastUsedAt } from '../auth/session.repository';
 import { sessions } from '../auth/session.table';
 import type { DriverScope } from '../context';
 import type { Executor } from '../database/database';
@@ -32,10 +33,7 @@ export async function registerDevice(
     .onConflictDoUpdate({ target: devices.installId, set: device });
 
   const now = toTimestamp(clock.now());
-  await db
-    .update(sessions)
-    .set({ lastUsedAt: now })
-    .where(eq(sessions.id, sessionId));
+  await setLastUsedAt(db, sessionId, now);
   return { ...device, hasPushToken: pushToken !== null, lastSyncedAt: now };
 }
 

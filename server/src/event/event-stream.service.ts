@@ -13,7 +13,7 @@ import { readEvents } from './event.service';
 
 const BATCH_SIZE = 100;
 /** Under load, one read serves all the events of this interval. */
-const MIN_READ_INTERVAL_MS = 50;
+const MIN_READ_INTERVAL_MS = 100;
 /** An idle stream also checks, to notice a revoked key or a lost notification. */
 const MAX_READ_INTERVAL_MS = 5_000;
 

@@ -21,9 +21,9 @@ export function runWrite<Scope extends FleetScope, Result>(
     const now = toTimestamp(scope.clock.now());
     const newEvents: NewEvent[] = [];
     const result = await write({
+      now,
       ...scope,
       db,
-      now,
       emitEvent: (type, recordId) => newEvents.push({ type, recordId }),
     });
     // Last, because it locks the fleet's event counter until the commit.

@@ -3,13 +3,13 @@ import type {
   DispatchIncident,
   IncidentQuery,
 } from '@vanround/contract/dispatch';
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
 import {
   createRowPlaceholders,
-  matchIds,
+  matchIdPlaceholders,
   matchOptional,
 } from '../database/query.util';
 import { selectRecordNames } from '../fleet/record-names.util';
@@ -45,13 +45,7 @@ const prepareLoadIncidents = (db: Executor) =>
       ...selectRecordNames(db, incidents),
     })
     .from(incidents)
-    .where(
-      matchIds(
-        incidents,
-        { fleetId: sql.placeholder('fleetId') },
-        sql.placeholder('ids'),
-      ),
-    )
+    .where(matchIdPlaceholders(incidents))
     .prepare('load_incidents');
 
 export async function loadIncidents(
@@ -63,9 +57,9 @@ export async function loadIncidents(
     .execute({ fleetId: scope.fleetId, ids });
   const records = await attachPhotos(scope, 'incident', rows);
   return records.map(incident => ({
-    ...incident,
     clockSuspect: isClockSuspect(incident.occurredAt, incident.receivedAt),
     reportUrl: signLink(scope, 'report', incident.id),
+    ...incident,
   }));
 }
 

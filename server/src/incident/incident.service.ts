@@ -15,9 +15,9 @@ export function reportIncident(scope: DriverScope, request: IncidentRequest) {
     const { db, fleetId, driverId, now } = transaction;
     await assertVehicleExists(transaction, request.vehicleId);
     const inserted = await insertIncident(db, {
-      ...request,
       fleetId,
       driverId,
+      ...request,
       shiftId: request.shiftId ?? null,
       description: request.description || null,
       lat: request.lat ?? null,

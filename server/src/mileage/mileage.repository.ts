@@ -4,7 +4,10 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { DriverScope, FleetScope } from '../context';
 import type { Executor } from '../database/database';
 import { listPage } from '../database/pagination';
-import { createRowPlaceholders, matchIds } from '../database/query.util';
+import {
+  createRowPlaceholders,
+  matchIdPlaceholders,
+} from '../database/query.util';
 import { requireFound } from '../shared/problem-error';
 import { matchNewestPerVehicle } from '../vehicle/vehicle-history.repository';
 import { assertVehicleExists } from '../vehicle/vehicle.repository';
@@ -28,15 +31,14 @@ const prepareInsertReading = (db: Executor) =>
     .insert(mileageReadings)
     .values(createRowPlaceholders(mileageReadings))
     .onConflictDoNothing()
-    .returning()
     .prepare('insert_reading');
 
 /** Throws `not_found` if the id belongs to a reading that the caller cannot see. */
 export async function insertReading(db: Executor, reading: MileageReadingRow) {
-  const [inserted] = await db
+  const { rowCount } = await db
     .getPrepared(prepareInsertReading)
     .execute(reading);
-  return requireFound(inserted);
+  return requireFound(rowCount === 1 ? reading : undefined);
 }
 
 const prepareSetMileage = (db: Executor) =>
@@ -66,11 +68,15 @@ export async function findNewestValidReading(db: Executor, vehicleId: string) {
   return reading;
 }
 
-export async function loadReadings(scope: FleetScope, ids: string[]) {
-  return scope.db
+const prepareLoadReadings = (db: Executor) =>
+  db
     .select()
     .from(mileageReadings)
-    .where(matchIds(mileageReadings, scope, ids));
+    .where(matchIdPlaceholders(mileageReadings))
+    .prepare('load_readings');
+
+export function loadReadings({ db, fleetId }: FleetScope, ids: string[]) {
+  return db.getPrepared(prepareLoadReadings).execute({ fleetId, ids });
 }
 
 export async function listReadings(

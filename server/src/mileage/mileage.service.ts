@@ -49,8 +49,8 @@ export async function recordReading(
     violation === 'mileage_too_low' && !isNewest ? null : violation;
 
   const reading = await insertReading(db, {
-    ...entry,
     id,
+    ...entry,
     fleetId,
     driverId,
     vehicleId: vehicle.id,

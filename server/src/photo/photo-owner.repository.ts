@@ -110,7 +110,7 @@ export async function insertPhoto(
 ): Promise<boolean> {
   const { isInserted } = await db
     .getPrepared(OWNERS[photo.ownerType].prepareInsert)
-    .execute({ ...photo, now: photo.receivedAt })
+    .execute({ now: photo.receivedAt, ...photo })
     .then(getOnlyRow);
   return isInserted;
 }

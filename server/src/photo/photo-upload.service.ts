@@ -52,8 +52,8 @@ async function storePhoto(
     .catch(throwStorageProblem);
 
   const photo: PhotoRow = {
-    ...fields,
     fleetId: scope.fleetId,
+    ...fields,
     angle: fields.angle ?? null,
     takenAt: toTimestamp(fields.takenAt),
     storageKey,

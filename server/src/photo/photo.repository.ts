@@ -10,7 +10,7 @@ import { requireFound } from '../shared/problem-error';
 import { photos, type PhotoRow } from './photo.table';
 
 export function toPhoto(row: PhotoRow): Photo {
-  return { ...row, uploadState: 'uploaded' };
+  return { uploadState: 'uploaded', ...row };
 }
 
 export async function getPhotoRow(scope: FleetScope, id: string) {
@@ -60,13 +60,13 @@ export async function attachPhotos<
       const row = rowsById.get(photoId);
       if (row?.ownerId === owner.id) {
         uploaded.push({
-          ...toPhoto(row),
           url: signLink(scope, 'photo', photoId),
+          ...toPhoto(row),
         });
       } else {
         pendingPhotoIds.push(photoId);
       }
     }
-    return { ...owner, photos: uploaded, pendingPhotoIds };
+    return { photos: uploaded, ...owner, pendingPhotoIds };
   });
 }

@@ -17,7 +17,7 @@ import {
   createRowPlaceholders,
   getOnlyRow,
   matchId,
-  matchIds,
+  matchIdPlaceholders,
   matchOptional,
 } from '../database/query.util';
 import { selectRecordNames } from '../fleet/record-names.util';
@@ -130,13 +130,7 @@ const prepareLoadShifts = (db: Executor) =>
   db
     .select({ ...getTableColumns(shifts), ...selectRecordNames(db, shifts) })
     .from(shifts)
-    .where(
-      matchIds(
-        shifts,
-        { fleetId: sql.placeholder('fleetId') },
-        sql.placeholder('ids'),
-      ),
-    )
+    .where(matchIdPlaceholders(shifts))
     .prepare('load_shifts');
 
 export async function loadShifts(
@@ -148,8 +142,8 @@ export async function loadShifts(
     .execute({ fleetId: scope.fleetId, ids });
   const records = await attachPhotos(scope, 'shift_check_in', rows);
   return records.map(shift => ({
-    ...shift,
     clockSuspect: hasSuspectTimes(shift),
+    ...shift,
   }));
 }
 

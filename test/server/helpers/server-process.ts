@@ -14,7 +14,7 @@ type Environment = Record<string, string | undefined>;
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 
 /** The heap limits of `npm run server`, so that benchmarks measure what is deployed. */
-const SERVER_HEAP_FLAGS = scripts.server.match(/--max-\S+/g) ?? [];
+const SERVER_HEAP_FLAGS = scripts.server.match(/--\S+=\d+/g) ?? [];
 
 function createSpawnOptions(environment: Environment) {
   return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment } };
