@@ -18,7 +18,7 @@ import { createApiClient } from './api-client';
 import { SAMPLE_STOPS } from './sample-stops';
 
 export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 export const FLEET_DETAILS = {
   name: 'Nordlicht Logistik',

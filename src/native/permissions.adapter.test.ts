@@ -30,6 +30,13 @@ it('accepts approximate location on Android', async () => {
   expect(await permissions.requestPermission('location')).toBe(true);
 });
 
+it('does not prompt again after approximate location was granted', async () => {
+  setPlatform('android');
+  phone.grantedPermissions.add('android.permission.ACCESS_COARSE_LOCATION');
+  await permissions.requestPermission('location');
+  expect(phone.promptedPermissions).toEqual([]);
+});
+
 it('requests only foreground location on iOS', async () => {
   await permissions.requestPermission('location');
   expect([...phone.grantedPermissions]).toEqual([

@@ -41,7 +41,12 @@ export const permissions: Permissions = {
       const { status } = await requestNotifications(['alert', 'sound']);
       return status === RESULTS.GRANTED;
     }
-    return isAnyGranted(await requestMultiple(getSystemPermissions(name)));
+    const systemPermissions = getSystemPermissions(name);
+    // After "Approximate", every request would prompt again for the precise location.
+    return (
+      isAnyGranted(await checkMultiple(systemPermissions)) ||
+      isAnyGranted(await requestMultiple(systemPermissions))
+    );
   },
 
   openSettings: () => openSettings('application'),

@@ -239,3 +239,20 @@ test('reporting new damage from the review keeps the check-in', async ({
   await expect(phone.getButton('Front: open photo')).toBeVisible();
   await expect(phone.getText('Known damage: 1 report')).toBeVisible();
 });
+
+test('closing the scanner while it checks the vehicle starts no check-in', async ({
+  phone,
+  fleet,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.signIn(fleet.driver);
+  await page.route('**/me/bootstrap', () => {});
+  await scanVehicle(phone, fleet.vehicle);
+  await expect(phone.getText('Checking the van…')).toBeVisible();
+
+  await phone.tapButton('Close');
+  await page.clock.runFor(2_000);
+
+  await expect(phone.getButton('Start shift')).toBeVisible();
+});

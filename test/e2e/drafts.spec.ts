@@ -5,7 +5,13 @@ import {
   takePhotos,
 } from './flows/check-in.flow';
 import { openDamageReview } from './flows/incident.flow';
-import { getCard, getHeading } from './flows/navigation.flow';
+import {
+  chooseOption,
+  getCard,
+  getHeading,
+  getTab,
+} from './flows/navigation.flow';
+import { startBlockedCapture } from './flows/photo.flow';
 import { waitUntilStored, waitUntilSynced } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 
@@ -57,6 +63,33 @@ test.describe('a check-in with one photo', () => {
     await expect(phone.getButton('Start shift')).toBeVisible();
     expect(await phone.listFilePaths()).toEqual([]);
   });
+
+  test("leaves only the next check-in's file when it expires during a capture", async ({
+    phone,
+    page,
+  }) => {
+    const finishCapture = await startBlockedCapture(phone);
+    await page.clock.setSystemTime(Date.now() + 61 * 60_000);
+    await phone.returnToForeground();
+
+    await finishCapture();
+    await takePhotos(phone, ['Front']);
+
+    expect(await phone.listFilePaths()).toHaveLength(1);
+  });
+
+  test('does not carry a refusal past its expiry', async ({ phone, page }) => {
+    await phone.showScene('blurry');
+    await phone.tapButton('Take photo');
+    await expect(phone.getText('Too blurry')).toBeVisible();
+    await phone.showScene('good');
+
+    await page.clock.setSystemTime(Date.now() + 61 * 60_000);
+    await phone.returnToForeground();
+
+    await expect(getHeading(phone, 'Front')).toBeVisible();
+    await expect(phone.getButton('Take photo')).toBeVisible();
+  });
 });
 
 test.describe('a damage report with one photo', () => {
@@ -97,6 +130,41 @@ test.describe('a damage report with one photo', () => {
     await phone.tapButton('Cancel');
 
     await expect(getCard(phone, 'Not submitted')).toBeVisible();
+  });
+
+  test('is named as unsubmitted before a sign-out', async ({ phone }) => {
+    await phone.tapButton('Back');
+    await phone.tapButton('Keep for later');
+    await getTab(phone, 'Account').click();
+
+    await phone.tapButton('Sign out');
+
+    await expect(
+      phone.getText(/^Your damage report is not submitted/),
+    ).toBeVisible();
+  });
+
+  test('keeps a change of vehicle when the driver goes back', async ({
+    phone,
+    fleet,
+  }) => {
+    const vehicle = await fleet.addVehicle({ plate: 'HH-NL 117' });
+    await fleet.dispatch.put(`/drivers/${fleet.driver.id}/vehicles`, {
+      vehicleIds: [vehicle.id],
+    });
+    await phone.returnToForeground();
+    await phone.getField('Description (optional)').fill('Hit a bollard');
+    await phone.tapButton('Photo 1: open photo');
+    await phone.tapButton('Remove photo');
+    await getCard(phone, 'Scratch or dent').click();
+    await getCard(phone, 'Change van').click();
+    await chooseOption(phone, vehicle.plate);
+
+    await phone.tapButton('Back');
+
+    await expect(getCard(phone, 'Scratch or dent')).toContainText(
+      vehicle.plate,
+    );
   });
 
   test('is replaced by a new report only after a question', async ({

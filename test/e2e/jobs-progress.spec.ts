@@ -128,3 +128,18 @@ test('a delivery that cannot be stored keeps its proof for another try', async (
       proofs: [{ barcodeValue: 'PARCEL-1' }],
     });
 });
+
+test('a stop change that the server refuses is shown on the stop', async ({
+  phone,
+  fleet,
+  page,
+}) => {
+  const job = await openNewJob(phone, fleet);
+  await page.route('**/api/stops/*', route => route.continue({ postData: {} }));
+  await phone.tapButton('Start job');
+
+  await arriveAtStop(phone, job.stops[0]);
+  await phone.tapButton(/^1 could not be sent/);
+
+  await expect(phone.getText(/^Not sent: /)).toBeVisible();
+});

@@ -1,6 +1,8 @@
 import type { DispatchDriver } from '@vanround/contract/dispatch';
 import { randomUUID } from 'node:crypto';
+import { arriveAtFirstStop } from './flows/job.flow';
 import { getCard, getTab } from './flows/navigation.flow';
+import { startBlockedCapture } from './flows/photo.flow';
 import { signOut, waitUntilStored } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
@@ -200,4 +202,22 @@ test('the settings say when the build has no push channel', async ({
   await openNotificationSettings(phone);
 
   await expect(phone.getText(/^This app gets no notifications/)).toBeVisible();
+});
+
+test('a tip that is opened during a capture stays open, and the camera closes under it', async ({
+  phone,
+  fleet,
+}) => {
+  await arriveAtFirstStop(phone, fleet);
+  await phone.tapButton('Add photo');
+  const finishCapture = await startBlockedCapture(phone);
+  await fleet.addTip(fleet.driver.id);
+  await phone.getNotification().click();
+  await expect(phone.getButton('Got it')).toBeVisible();
+
+  await finishCapture();
+  await waitUntilStored(phone, 'sha256');
+  await phone.tapButton('Got it');
+
+  await expect(phone.getButton('Remove photo')).toBeVisible();
 });

@@ -197,3 +197,17 @@ test.describe('with an unsent report', () => {
     await expect(phone.getButton(/^Your reports/)).toBeHidden();
   });
 });
+
+test('Home does not say "Synced" before the server has answered', async ({
+  phone,
+  fleet,
+  page,
+}) => {
+  await phone.signIn(fleet.driver);
+  await waitUntilStored(phone, fleet.vehicle.id);
+  await page.route('**/api/**', () => {});
+
+  await phone.restartApp();
+
+  await expect(phone.getText('Connecting…')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { signInOnShift } from './flows/check-in.flow';
 import { crashDamageCamera, reportDamage } from './flows/incident.flow';
+import { getCard, getTab } from './flows/navigation.flow';
 import { getSyncIndicator, waitUntilSynced } from './flows/sync.flow';
 import { expect, test } from './support/fixtures';
 
@@ -58,18 +59,20 @@ test.describe('the uploads screen', () => {
 
     await expect(phone.getText('Everything is sent')).toBeVisible();
   });
+});
 
-  test('discards a photo that lost its file only after a confirmation', async ({
-    phone,
-    fleet,
-  }) => {
+test.describe('a photo that lost its file', () => {
+  test.beforeEach(async ({ phone }) => {
     const [photoPath] = await phone.listFilePaths();
     await phone.deleteFile(photoPath);
+    await getSyncIndicator(phone).click();
     await phone.setAirplaneMode(false);
     await expect(
       phone.getText('Not sent: The photo is no longer on this phone'),
     ).toBeVisible();
+  });
 
+  test('is discarded only after a confirmation', async ({ phone, fleet }) => {
     await phone.tapButton('Discard');
     await phone.tapButton('Discard for good');
 
@@ -77,6 +80,30 @@ test.describe('the uploads screen', () => {
     expect(await fleet.dispatch.list('/incidents')).toMatchObject([
       { pendingPhotoIds: [expect.any(String)] },
     ]);
+  });
+
+  test('is not said to be waiting for a signal once it is discarded', async ({
+    phone,
+  }) => {
+    await phone.tapButton('Discard');
+    await phone.tapButton('Discard for good');
+    await phone.setAirplaneMode(true);
+    await phone.tapButton('Back');
+
+    await getCard(phone, 'Your reports').click();
+    await getCard(phone, 'HH-NL 204').click();
+
+    await expect(phone.getText('0 of 1 uploaded')).toBeVisible();
+    await expect(phone.getText(/The rest goes by itself/)).toBeHidden();
+  });
+
+  test('gets its own warning before a sign-out', async ({ phone }) => {
+    await phone.tapButton('Back');
+    await getTab(phone, 'Account').click();
+
+    await phone.tapButton('Sign out');
+
+    await expect(phone.getText(/will not go by themselves/)).toBeVisible();
   });
 });
 

@@ -1,27 +1,22 @@
 import {
   act,
   fireEvent,
-  render,
   screen,
   userEvent,
-  waitFor,
 } from '@testing-library/react-native';
-import axios from 'axios';
+import { AccessibilityInfo } from 'react-native';
+import { systemClock } from '../../src/core/devices/system-clock';
 import {
-  AccessibilityInfo,
-  BackHandler,
-  Modal,
-  StyleSheet,
-} from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { App } from '../../App';
-import { createNativeDevices } from '../../src/native/create-native-devices';
-import { createRuntime } from '../../src/store/create-runtime';
-import { createSceneJpeg } from '../photo/synthetic-photo';
-import { createDeployment } from '../server/helpers/server-process';
-import { connectTestFleet } from '../server/helpers/test-fleet';
-import { phone, setPlatform } from './fakes/phone';
-import { initializeSkia } from './fakes/skia';
+  findHeading,
+  fleet,
+  openMileageField,
+  openSignaturePad,
+  pressButton,
+  pressHardwareBack,
+  takeCheckInPhotos,
+  vehicle,
+} from './app-harness';
+import { phone } from './fakes/phone';
 import { showCodes } from './fakes/vision-camera';
 
 const ANGLE_TITLES = [
@@ -32,106 +27,6 @@ const ANGLE_TITLES = [
   'Dashboard',
   'Cargo area',
 ];
-
-let deployment, serverUrl, fleet, vehicle, job;
-let backListeners: (() => boolean | null | undefined)[] = [];
-
-async function pressButton(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await waitFor(() => expect(isBehindDoubleTapGuard(control)).toBe(false));
-  await userEvent.press(control);
-}
-
-function isBehindDoubleTapGuard(element): boolean {
-  return (
-    element !== null &&
-    (StyleSheet.flatten(element.props.style)?.pointerEvents === 'box-only' ||
-      isBehindDoubleTapGuard(element.parent))
-  );
-}
-
-/** As on Android, an open modal gets the press, or else the listeners do, the last added first. */
-async function pressHardwareBack() {
-  const modal = screen.UNSAFE_queryByType(Modal);
-  await act(async () =>
-    modal
-      ? modal.props.onRequestClose()
-      : [...backListeners].reverse().some(listener => listener()),
-  );
-}
-
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
-
-async function takeCheckInPhotos(titles: string[]) {
-  await pressButton('Start shift');
-  await screen.findByRole('switch', { name: 'Torch' });
-  await act(async () => showCodes({ type: 'qr', value: vehicle.qrCode }));
-  for (const title of titles) {
-    await findHeading(title);
-    await pressButton('Take photo');
-  }
-}
-
-async function openSignaturePad() {
-  await pressButton(/^Jobs/);
-  await pressButton(new RegExp(job.reference));
-  await pressButton('Start job');
-  await pressButton(new RegExp(job.stops[0].address));
-  await pressButton('Arrived');
-  await pressButton('Add signature');
-  return screen.findByTestId('signature-page');
-}
-
-async function openMileageField() {
-  await pressButton(/^Vehicles/);
-  await pressButton(new RegExp(vehicle.plate));
-  await pressButton('Update mileage');
-  return screen.findByLabelText('Odometer reading');
-}
-
-beforeAll(async () => {
-  await initializeSkia();
-  deployment = await createDeployment();
-  serverUrl = (await deployment.startServer()).url;
-  fleet = connectTestFleet(serverUrl, await deployment.createFleet());
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_event, listener) => {
-      backListeners.push(listener);
-      return {
-        remove: () =>
-          (backListeners = backListeners.filter(other => other !== listener)),
-      };
-    });
-});
-
-afterAll(() => deployment.close());
-
-beforeEach(async () => {
-  setPlatform('android');
-  phone.captureContent = await createSceneJpeg({ shortSide: 1080 });
-  vehicle = await fleet.createVehicle();
-  const driver = await fleet.createDriver({ vehicleIds: [vehicle.id] });
-  job = await fleet.createJob(driver.id);
-  // Jest has no XMLHttpRequest.
-  const devices = {
-    ...createNativeDevices({ serverUrl, hasMapsKey: false, push: null }),
-    httpAdapter: axios.getAdapter('fetch', {}),
-  };
-  render(
-    <App devices={devices} runtime={createRuntime({ devices, serverUrl })} />,
-    { wrapper: SafeAreaProvider },
-  );
-
-  await userEvent.paste(
-    await screen.findByLabelText('Username'),
-    driver.username,
-  );
-  await userEvent.paste(screen.getByLabelText('Password'), driver.password);
-  await pressButton('Sign in');
-});
 
 it('takes a check-in and a damage report through the native adapters to dispatch', async () => {
   await takeCheckInPhotos(ANGLE_TITLES);
@@ -261,4 +156,28 @@ it('announces a refused scan once', async () => {
   expect(announce.mock.calls).toEqual([
     [expect.stringMatching(/^This vehicle is not assigned to you/)],
   ]);
+});
+
+it('allows a retake after a capture that never finishes', async () => {
+  phone.isCameraStalled = true;
+  await takeCheckInPhotos([]);
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  phone.isCameraStalled = false;
+  const { startTimer } = systemClock;
+  jest
+    .spyOn(systemClock, 'startTimer')
+    .mockImplementationOnce(onTimeout => startTimer(onTimeout, 0));
+
+  await pressButton('Take photo');
+  await pressButton('Retake');
+  await pressButton('Take photo');
+
+  expect(await findHeading('Back')).toBeOnTheScreen();
+});
+
+it("gives iOS's number pad a button that closes it", async () => {
+  expect(await openMileageField()).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Done',
+  );
 });

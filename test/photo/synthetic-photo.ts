@@ -62,7 +62,7 @@ function addNoise(rgb: Uint8Array, amplitude: number): Uint8ClampedArray {
 }
 
 /** Returns a pipeline, so that the caller can choose the encoding. */
-export async function renderScene({
+async function renderScene({
   scene = 'van',
   shortSide = 1080,
   defocusSigma,

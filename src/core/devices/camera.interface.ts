@@ -14,7 +14,7 @@ interface CameraPreviewProps {
 export interface PhotoCameraHandle {
   /**
    * Resolves with the path of a temporary file, for `FileStore.readCapture`.
-   * The camera must stay mounted until the promise settles, or Android kills the app.
+   * On some phones the promise occasionally never settles, so the caller needs a timeout.
    */
   takePhoto(): Promise<string>;
 }

@@ -21,7 +21,7 @@ const FAILURES_PER_ROUND = 3;
 interface Attempt {
   completion: Promise<void>;
   abortIfStalled(): void;
-  /** Set by `sendAllNow`: the attempt began on the previous link, so its failure earns no backoff. */
+  /** Set by `sendAllNow`: the attempt began on the previous link, so its failure causes no backoff. */
   shouldRetryAtOnce: boolean;
 }
 

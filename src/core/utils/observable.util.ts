@@ -1,16 +1,13 @@
 /** State outside Redux, in the shape that `useSyncExternalStore` reads. */
-export interface Observable<State> {
+interface Observable<State> {
   getState(): State;
   subscribe(listener: () => void): () => void;
-}
-
-export interface MutableObservable<State> extends Observable<State> {
   setState(state: State): void;
 }
 
 export function createObservable<State>(
   initialState: State,
-): MutableObservable<State> {
+): Observable<State> {
   let state = initialState;
   const listeners = new Set<() => void>();
   return {

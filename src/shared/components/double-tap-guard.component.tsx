@@ -28,7 +28,13 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
   );
 
   return (
-    <View style={[styles.guard, isLocked && styles.locked]}>{children}</View>
+    <View
+      // Otherwise Fabric flattens the unlocked view, which re-parents its children.
+      collapsable={false}
+      style={[styles.guard, isLocked && styles.locked]}
+    >
+      {children}
+    </View>
   );
 }
 

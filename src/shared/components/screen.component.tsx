@@ -96,6 +96,8 @@ export function ListScreen<Item extends { id: string }>({
         tabIndex={0}
         initialNumToRender={8}
         windowSize={5}
+        // Android's default detaches an off-screen header, and a detached map can lose its markers.
+        removeClippedSubviews={false}
         contentContainerStyle={contentStyle}
         {...listProps}
       />

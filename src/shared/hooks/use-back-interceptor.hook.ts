@@ -1,9 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 
 /**
  * Routes Android's back button and iOS's back gesture to `onBack` while `isEnabled`. Returns the
- * function that really leaves the screen: by going back, or by the given `navigate` call.
+ * function that really leaves the screen: by removing it, or by the given `navigate` call.
  */
 export function useBackInterceptor(onBack: () => void, isEnabled = true) {
   const navigation = useNavigation();
@@ -13,7 +17,15 @@ export function useBackInterceptor(onBack: () => void, isEnabled = true) {
     isLeavingRef.current ? navigation.dispatch(data.action) : onBack(),
   );
 
-  return function leaveScreen(navigate: () => void = navigation.goBack): void {
+  // Without `target`, the action removes the top screen, which a notification may have opened meanwhile.
+  function removeOwnScreen(): void {
+    navigation.dispatch(state => ({
+      ...StackActions.pop(),
+      target: state.key,
+    }));
+  }
+
+  return function leaveScreen(navigate = removeOwnScreen): void {
     if (!isLeavingRef.current) {
       isLeavingRef.current = true;
       navigate();

@@ -11,6 +11,9 @@ function getStatus(permission: string) {
 }
 
 function showPrompt(permission: string) {
+  if (!phone.grantedPermissions.has(permission)) {
+    phone.promptedPermissions.push(permission);
+  }
   if (phone.refusedPermissions.has(permission)) {
     return 'blocked';
   }

@@ -26,6 +26,8 @@ function createPhoneState() {
 
     cameras: [createCamera()],
     isTorchLit: false,
+    /** A camera that mounts while this is set never finishes a capture. */
+    isCameraStalled: false,
     /** The content of every photo that the camera takes. */
     captureContent: Buffer.from('capture') as Buffer,
 
@@ -41,6 +43,7 @@ function createPhoneState() {
     grantedPermissions: new Set<string>(),
     /** The driver accepts every other permission prompt. */
     refusedPermissions: new Set<string>(),
+    promptedPermissions: [] as string[],
 
     position: { latitude: 53.55, longitude: 9.99, accuracy: 8 } as
       object | null,

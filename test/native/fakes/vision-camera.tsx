@@ -28,6 +28,8 @@ export function useCodeScanner(codeScanner: object) {
 }
 
 export class Camera extends Component<any> {
+  isStalled = phone.isCameraStalled;
+
   componentDidMount() {
     const { codeScanner, isActive, onError, onInitialized, onStarted } =
       this.props;
@@ -91,6 +93,9 @@ export class Camera extends Component<any> {
   async takePhoto() {
     if (!this.props.photo) {
       throw new Error('capture/photo-not-enabled');
+    }
+    if (this.isStalled) {
+      await new Promise(() => {});
     }
     const path = `${phone.containerDirectory}/tmp/${randomUUID()}.jpg`;
     phone.files.set(path, {

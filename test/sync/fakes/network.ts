@@ -35,8 +35,6 @@ function matchesFilter(
   );
 }
 
-export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
-
 /** One phone's path to the server. Without a fault or a bandwidth, a request takes no virtual time. */
 export function createFakeNetwork(time: VirtualTime) {
   const link = { isOnline: true, bytesPerSecond: Infinity };

@@ -51,7 +51,7 @@ async function addPositionAndRelease(
 
 /**
  * Resolves once the incident and its photos are stored. The fix follows in the background:
- * the stored incident says `unavailable`, which is what is sent if the app dies meanwhile.
+ * the stored incident says `unavailable`, which is what is sent if the process is killed meanwhile.
  */
 export async function submitIncident(
   context: DriverContext<IncidentDraftState>,

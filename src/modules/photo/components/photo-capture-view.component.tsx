@@ -29,7 +29,7 @@ export function PhotoCaptureView({
 }: PhotoCaptureViewProps) {
   const { t } = useTranslation();
   const { PhotoCamera, files } = useDevices();
-  const { cameraRef, torch, isChecking, refusal } = photoCapture;
+  const { cameraKey, cameraRef, torch, isChecking, refusal } = photoCapture;
   const preview = useCameraPreview(torch);
   const subject =
     target.angle ?? (target.ownerType === 'incident' ? 'damage' : 'proof');
@@ -42,7 +42,11 @@ export function PhotoCaptureView({
       guide={!refusal && guide}
       camera={
         <View testID={`camera-subject-${subject}`} style={cameraStyles.page}>
-          <PhotoCamera {...preview.cameraProps} ref={cameraRef} />
+          <PhotoCamera
+            key={cameraKey}
+            {...preview.cameraProps}
+            ref={cameraRef}
+          />
           {refusal?.capture && (
             <Image
               accessibilityLabel={t('photo.refusedPhoto')}

@@ -1,7 +1,6 @@
-import type { PhotoFields } from '@vanround/contract';
 import { useEffect, useRef, useState } from 'react';
 import type { PhotoCameraHandle } from '../../../core/devices';
-import { ignoreError } from '../../../core/utils/async.util';
+import { ignoreError, raceTimeout } from '../../../core/utils/async.util';
 import { getLocalTimestamp } from '../../../core/utils/timestamp.util';
 import { useDevices } from '../../../shared/context/devices.context';
 import { useDriverContext } from '../../sync/context/driver.context';
@@ -14,6 +13,8 @@ import {
 import type { DraftPhotosState } from '../store/draft-photos.slice';
 import { useTorch } from './use-torch.hook';
 
+const CAPTURE_TIMEOUT_MS = 15_000;
+
 export interface CaptureRefusal {
   reason: CaptureRefusalReason;
   /** Null if the camera produced no file. */
@@ -23,7 +24,7 @@ export interface CaptureRefusal {
 }
 
 /** The shutter-to-verdict state of a flow. The flow must keep the camera mounted while `isChecking`. */
-export function usePhotoCapture(onPhotoSaved: (photo: PhotoFields) => void) {
+export function usePhotoCapture(onPhotoSaved: () => void) {
   const context = useDriverContext<DraftPhotosState>();
   const { clock, files, imaging } = useDevices();
   const torch = useTorch();
@@ -32,6 +33,7 @@ export function usePhotoCapture(onPhotoSaved: (photo: PhotoFields) => void) {
   const lowQualityCountRef = useRef(0);
   const [isChecking, setIsChecking] = useState(false);
   const [refusal, setRefusal] = useState<CaptureRefusal | null>(null);
+  const [timeoutCount, setTimeoutCount] = useState(0);
 
   // A refused file exists only while its refusal is on the screen.
   const refusedPath = refusal?.capture?.path;
@@ -85,7 +87,7 @@ export function usePhotoCapture(onPhotoSaved: (photo: PhotoFields) => void) {
     // The system also clears the temporary directory.
     files.deleteCapture(capture.path).catch(ignoreError);
     resetRefusals();
-    onPhotoSaved(outcome.photo);
+    onPhotoSaved();
   }
 
   async function runExclusively(task: () => Promise<void>): Promise<void> {
@@ -99,16 +101,28 @@ export function usePhotoCapture(onPhotoSaved: (photo: PhotoFields) => void) {
     setIsChecking(false);
   }
 
+  function handleTimeout(): void {
+    setTimeoutCount(count => count + 1);
+    refuseCapture('unreadable', null);
+  }
+
   async function captureAndCheck(target: CaptureTarget): Promise<void> {
+    const camera = cameraRef.current;
+    if (!camera) {
+      return;
+    }
     const takenAt = getLocalTimestamp(clock);
-    const path = await cameraRef.current?.takePhoto().catch(() => null);
-    return path
-      ? checkCapture({ path, takenAt }, target, false)
-      : refuseCapture('not_saved', null);
+    await raceTimeout(camera.takePhoto(), CAPTURE_TIMEOUT_MS, clock).then(
+      path =>
+        path ? checkCapture({ path, takenAt }, target, false) : handleTimeout(),
+      () => refuseCapture('not_saved', null),
+    );
   }
 
   return {
     cameraRef,
+    /** The camera's React key. A timeout remounts it, since later captures would queue behind the stalled one. */
+    cameraKey: timeoutCount,
     torch,
     isChecking,
     refusal,

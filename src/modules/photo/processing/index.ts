@@ -1,12 +1,2 @@
-export {
-  processPhoto,
-  type ProcessedPhoto,
-  type ProcessPhotoOptions,
-  type StampedImage,
-} from './photo-processing.service';
-export {
-  assessPhoto,
-  type PhotoAssessment,
-  type PhotoVerdict,
-} from './quality-gate.service';
-export type { PhotoStamp } from './stamp-text.util';
+export { processPhoto } from './photo-processing.service';
+export { assessPhoto, type PhotoVerdict } from './quality-gate.service';

@@ -14,6 +14,7 @@ import { useCurrentTime } from '../../../shared/hooks/use-current-time.hook';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import type { SyncState } from '../../sync/store/sync-store.interface';
 import { selectVehicleById } from '../../vehicle/store/vehicle.selector';
+import { useStaleCheckInCleanup } from '../hooks/use-stale-check-in-cleanup.hook';
 import {
   selectActiveShift,
   type ActiveShift,
@@ -95,5 +96,6 @@ function OffShiftCard() {
 
 export function ShiftCard() {
   const shift = useSelector(selectActiveShift);
+  useStaleCheckInCleanup();
   return shift ? <OnShiftCard shift={shift} /> : <OffShiftCard />;
 }

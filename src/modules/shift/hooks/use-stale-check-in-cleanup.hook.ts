@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -14,20 +15,28 @@ import {
   type ShiftDraftsState,
 } from '../store/shift-drafts.slice';
 
-/** Home calls it, since Home stays mounted under the check-in screen. */
-export function useStaleCheckInCleanup(): void {
+/**
+ * Discards an expired draft while the calling screen has focus. Pause it during a capture, whose
+ * photo would otherwise be stored under a draft that no longer exists.
+ */
+export function useStaleCheckInCleanup({ isPaused = false } = {}): void {
   const { t } = useTranslation();
   const context = useDriverContext<ShiftDraftsState>();
   const draft = useSelector(selectCheckInDraft);
   const lastTickMs = useCurrentTime();
+  const isEnabled = useIsFocused() && !isPaused;
 
   useEffect(() => {
-    if (draft && isCheckInDraftStale(draft, context.devices.clock.getTime())) {
+    if (
+      isEnabled &&
+      draft &&
+      isCheckInDraftStale(draft, context.devices.clock.getTime())
+    ) {
       // The next tick repeats a failed discard, and `submitCheckIn` refuses the draft meanwhile.
       discardCheckInDraft(context).then(
         () => showToast('bad', t('reasons.draft_stale')),
         ignoreError,
       );
     }
-  }, [context, draft, lastTickMs, t]);
+  }, [context, draft, isEnabled, lastTickMs, t]);
 }

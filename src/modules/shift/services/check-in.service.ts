@@ -44,10 +44,14 @@ function findVehicleRefusal(
   });
 }
 
-/** Judges the scanned vehicle. Resolves with the refusal, or creates the draft and resolves with null. */
+/**
+ * Validates the scanned vehicle. Resolves with the refusal, or with null after creating the draft.
+ * No draft is created once `signal` is aborted.
+ */
 export async function beginCheckIn(
   { devices, store, refreshSnapshot }: ShiftContext,
   qrCode: string,
+  signal?: AbortSignal,
 ): Promise<ShiftRefusal | null> {
   const isSnapshotFresh =
     (await raceTimeout(
@@ -63,7 +67,7 @@ export async function beginCheckIn(
     vehicle,
     isSnapshotFresh,
   );
-  if (vehicle && !refusal) {
+  if (vehicle && !refusal && !signal?.aborted) {
     store.dispatch(
       checkInDraftChanged({
         id: createUuid(),

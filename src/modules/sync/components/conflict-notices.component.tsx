@@ -43,7 +43,7 @@ function ConflictCard({
   );
 }
 
-/** One card per reason for which the server overruled the driver's writes. */
+/** One card per conflict code. */
 export function ConflictNotices() {
   const notices = useSelector(selectConflictNotices);
   const codes = [...new Set(notices.map(notice => notice.code))];

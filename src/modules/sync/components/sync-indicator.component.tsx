@@ -5,13 +5,13 @@ import { Pill, Touchable, type PillProps } from '../../../shared/components';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { TOUCH_SIZE } from '../../../shared/theme/theme';
 import { selectUnsentCount } from '../store/outbox.slice';
-import { selectIsOffline } from '../store/sync-status.slice';
+import { selectReachability } from '../store/sync-status.slice';
 
 function useSyncPill(): PillProps {
   const { t } = useTranslation();
-  const isOffline = useSelector(selectIsOffline);
+  const reachability = useSelector(selectReachability);
   const unsentCount = useSelector(selectUnsentCount);
-  if (isOffline) {
+  if (reachability === 'offline') {
     return {
       label: t('sync.offline'),
       icon: 'cloud-offline-outline',
@@ -23,6 +23,13 @@ function useSyncPill(): PillProps {
       label: t('sync.pending', { count: unsentCount }),
       icon: 'cloud-upload-outline',
       tone: 'warning',
+    };
+  }
+  if (reachability === 'unknown') {
+    return {
+      label: t('sync.connecting'),
+      icon: 'cloud-outline',
+      tone: 'neutral',
     };
   }
   return { label: t('sync.synced'), icon: 'cloud-done-outline', tone: 'good' };

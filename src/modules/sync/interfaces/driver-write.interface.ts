@@ -70,6 +70,6 @@ export type ServerRecord =
 
 export interface WriteReceipt {
   record: ServerRecord;
-  /** The problem code if the server overruled the write with 409 or 422. */
+  /** The problem code if the server rejected the write with 409 or 422. */
   conflictCode: string | null;
 }

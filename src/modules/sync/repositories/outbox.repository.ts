@@ -12,7 +12,7 @@ import type {
 } from '../interfaces/driver-write.interface';
 import { RECORD_SCHEMAS } from './write.repository';
 
-// The server judges the body: a rule that a later build tightens must not make an item corrupt.
+// The server validates the body: a rule that a later build tightens must not make an item corrupt.
 const storedWriteSchema = z.object({
   kind: z.enum(Object.keys(RECORD_SCHEMAS)),
   label: z.string(),

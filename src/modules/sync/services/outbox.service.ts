@@ -22,7 +22,7 @@ import { createWriteTransport } from './write-transport.service';
 // The holder's own timeout is a timer, which Android freezes when the driver locks the phone.
 const MAX_HOLD_MS = 15_000;
 
-/** The only path of a driver's writes. It keeps Redux, the storage and the engine in step. */
+/** The only path of a driver's writes. It keeps Redux, the storage and the engine consistent. */
 export function createOutboxService(
   dependencies: SyncDependencies,
   onDelivered: (item: DriverOutboxItem, receipt: WriteReceipt) => void,
@@ -149,5 +149,3 @@ export function createOutboxService(
     pruneSentItems: () => pruneItems(),
   };
 }
-
-export type OutboxService = ReturnType<typeof createOutboxService>;

@@ -16,7 +16,7 @@ function getPlainItems(state: OutboxState): DriverOutboxItem[] {
   return (original(state) ?? state).items;
 }
 
-/** Only the outbox service dispatches these actions, since it also keeps the storage in step. */
+/** Only the outbox service dispatches these actions, since it also updates the storage. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,

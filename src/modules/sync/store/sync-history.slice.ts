@@ -4,7 +4,7 @@ import { itemDelivered } from './outbox.slice';
 
 const MAX_CONFLICT_NOTICES = 20;
 
-/** Tells the driver that the server overruled a write. */
+/** Tells the driver that a write conflicted with the server's record. */
 export interface ConflictNotice {
   id: string;
   kind: WriteKind;

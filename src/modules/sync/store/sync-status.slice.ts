@@ -2,13 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface SyncStatusState {
   /** From the latest evidence: a lost link, a request without an answer, or an answer. */
-  isOffline: boolean;
+  reachability: 'unknown' | 'online' | 'offline';
   /** The fraction sent of each item that is in flight. */
   progressByItemId: Record<string, number>;
 }
 
 const initialState: SyncStatusState = {
-  isOffline: false,
+  reachability: 'unknown',
   progressByItemId: {},
 };
 
@@ -20,7 +20,7 @@ export const syncStatusSlice = createSlice({
       state,
       { payload: isReachable }: PayloadAction<boolean>,
     ) {
-      state.isOffline = !isReachable;
+      state.reachability = isReachable ? 'online' : 'offline';
     },
     progressChanged(
       state,
@@ -34,7 +34,8 @@ export const syncStatusSlice = createSlice({
     },
   },
   selectors: {
-    selectIsOffline: state => state.isOffline,
+    selectReachability: state => state.reachability,
+    selectIsOffline: state => state.reachability === 'offline',
     selectItemProgress: (state, itemId: string) =>
       state.progressByItemId[itemId] ?? null,
   },
@@ -42,5 +43,5 @@ export const syncStatusSlice = createSlice({
 
 export const { reachabilityObserved, progressChanged } =
   syncStatusSlice.actions;
-export const { selectIsOffline, selectItemProgress } =
+export const { selectReachability, selectIsOffline, selectItemProgress } =
   syncStatusSlice.selectors;

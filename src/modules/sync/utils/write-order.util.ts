@@ -40,7 +40,7 @@ function mustFollowWrite(write: DriverWrite, earlier: DriverWrite): boolean {
         (earlier.kind === 'stopChange' && earlier.stopId === write.stopId)
       );
     case 'mileage':
-      // The server judges a reading by its distance from the previous one.
+      // The server validates a reading against the previous one.
       return getWriteReading(earlier)?.vehicleId === write.body.vehicleId;
     case 'incident':
     case 'tipAcknowledgement':

@@ -36,6 +36,8 @@ export function MileageField({
         onChangeText={form.onChangeText}
         onBlur={form.validateField}
         keyboardType="number-pad"
+        // iOS's number pad has no return key. This label adds a button above it.
+        inputAccessoryViewButtonLabel={t('common.done')}
         error={error}
         hint={t('mileage.lastReading', { km: currentKm })}
         style={styles.input}

@@ -54,6 +54,10 @@ export const account: Section<'de', 'account'> = {
       '{{count, number}} Eintrag ist noch nicht gesendet. Er bleibt auf diesem Handy, für andere unsichtbar, und wird in deinem Namen gesendet, sobald es Netz gibt.',
     unsent_other:
       '{{count, number}} Einträge sind noch nicht gesendet. Sie bleiben auf diesem Handy, für andere unsichtbar, und werden in deinem Namen gesendet, sobald es Netz gibt.',
+    parked:
+      'Manche Einträge konnten nicht gesendet werden und gehen nicht von selbst raus. Sieh zuerst unter „Uploads“ nach.',
+    unsubmittedReport:
+      'Deine Schadensmeldung ist nicht abgesendet. Sie bleibt auf diesem Handy, und die Dispo bekommt sie nicht.',
     allSent: 'Alles, was du abgeschlossen hast, ist gesendet.',
   },
 };

@@ -3,6 +3,7 @@ import type { Section } from '../section.interface';
 
 export const sync: Section<'de', 'sync'> = {
   synced: 'Aktuell',
+  connecting: 'Verbinden…',
   offline: 'Offline',
   pending_one: '{{count, number}} ausstehend',
   pending_other: '{{count, number}} ausstehend',

@@ -50,6 +50,10 @@ export const account = {
       '{{count, number}} item is not sent yet. It stays on this phone, hidden from other drivers, and is sent under your name when there is a signal.',
     unsent_other:
       '{{count, number}} items are not sent yet. They stay on this phone, hidden from other drivers, and are sent under your name when there is a signal.',
+    parked:
+      'Some items could not be sent and will not go by themselves. Check Uploads first.',
+    unsubmittedReport:
+      'Your damage report is not submitted. It stays on this phone, and dispatch does not get it.',
     allSent: 'Everything you submitted has been sent.',
   },
 };

@@ -1,5 +1,6 @@
 export const sync = {
   synced: 'Synced',
+  connecting: 'Connecting…',
   offline: 'Offline',
   pending_one: '{{count, number}} pending',
   pending_other: '{{count, number}} pending',

@@ -59,6 +59,10 @@ export const account: Section<'pl', 'account'> = {
       '{{count, number}} wpisów czeka na wysłanie. Zostaną w telefonie, ukryte przed innymi, i wyślą się w Twoim imieniu, gdy będzie zasięg.',
     unsent_other:
       '{{count, number}} wpisu czeka na wysłanie. Dane zostaną w telefonie, ukryte przed innymi, i wyślą się w Twoim imieniu, gdy będzie zasięg.',
+    parked:
+      'Niektórych wpisów nie udało się wysłać i nie wyślą się same. Najpierw sprawdź „Wysyłkę”.',
+    unsubmittedReport:
+      'Twoje zgłoszenie szkody nie jest wysłane. Zostanie w tym telefonie i dyspozytor go nie dostanie.',
     allSent: 'Wszystkie zatwierdzone wpisy są wysłane.',
   },
 };

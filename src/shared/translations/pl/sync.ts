@@ -3,6 +3,7 @@ import type { Section } from '../section.interface';
 
 export const sync: Section<'pl', 'sync'> = {
   synced: 'Aktualne',
+  connecting: 'Łączenie…',
   offline: 'Offline',
   pending_one: '{{count, number}} do wysłania',
   pending_few: '{{count, number}} do wysłania',

@@ -57,6 +57,10 @@ export const account: Section<'ro', 'account'> = {
       '{{count, number}} înregistrări nu sunt trimise încă. Rămân pe telefon, ascunse de alți șoferi, și se trimit în numele tău când e semnal.',
     unsent_other:
       '{{count, number}} de înregistrări nu sunt trimise încă. Rămân pe telefon, ascunse de alți șoferi, și se trimit în numele tău când e semnal.',
+    parked:
+      'Unele înregistrări nu au putut fi trimise și nu se trimit singure. Verifică mai întâi „Trimiteri”.',
+    unsubmittedReport:
+      'Raportul tău de daună nu este trimis. Rămâne pe acest telefon, iar dispecerul nu îl primește.',
     allSent: 'Tot ce ai finalizat a fost trimis.',
   },
 };

@@ -3,6 +3,7 @@ import type { Section } from '../section.interface';
 
 export const sync: Section<'ro', 'sync'> = {
   synced: 'La zi',
+  connecting: 'Conectare…',
   offline: 'Offline',
   pending_one: '{{count, number}} de trimis',
   pending_few: '{{count, number}} de trimis',

@@ -2,12 +2,32 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner, ConfirmationSheet } from '../../../../shared/components';
 import { useAuthService } from '../../../auth/context/auth.context';
+import { selectIncidentDraft } from '../../../incident/store/incident-draft.slice';
+import { selectParkedCount } from '../../../sync/store/outbox.selector';
 import { selectUnsentCount } from '../../../sync/store/outbox.slice';
+
+function OutboxBanner() {
+  const { t } = useTranslation();
+  const count = useSelector(selectUnsentCount);
+  const parkedCount = useSelector(selectParkedCount);
+  if (parkedCount > 0) {
+    return <Banner tone="bad" message={t('account.signOut.parked')} />;
+  }
+  return count > 0 ? (
+    <Banner
+      tone="warning"
+      icon="cloud-upload-outline"
+      message={t('account.signOut.unsent', { count })}
+    />
+  ) : (
+    <Banner tone="good" message={t('account.signOut.allSent')} />
+  );
+}
 
 export function SignOutSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { signOut } = useAuthService();
-  const count = useSelector(selectUnsentCount);
+  const incidentDraft = useSelector(selectIncidentDraft);
   return (
     <ConfirmationSheet
       title={t('account.signOut.title')}
@@ -17,15 +37,13 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
       onConfirm={signOut}
       onClose={onClose}
     >
-      {count > 0 ? (
+      {incidentDraft && (
         <Banner
           tone="warning"
-          icon="cloud-upload-outline"
-          message={t('account.signOut.unsent', { count })}
+          message={t('account.signOut.unsubmittedReport')}
         />
-      ) : (
-        <Banner tone="good" message={t('account.signOut.allSent')} />
       )}
+      <OutboxBanner />
     </ConfirmationSheet>
   );
 }

@@ -9,7 +9,6 @@ import { RecentReportsCard } from '../../../incident/components/recent-reports-c
 import { ReportDamageActions } from '../../../incident/components/report-damage-actions.component';
 import { TodayJobsCard } from '../../../job/components/today-jobs-card.component';
 import { ShiftCard } from '../../../shift/components/shift-card.component';
-import { useStaleCheckInCleanup } from '../../../shift/hooks/use-stale-check-in-cleanup.hook';
 import { ConflictNotices } from '../../../sync/components/conflict-notices.component';
 import { TabHeader } from '../../../sync/components/tab-header.component';
 import { useManualSync } from '../../../sync/hooks/use-manual-sync.hook';
@@ -43,7 +42,6 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const fleet = useSelector(selectFleet);
   const { refreshControl } = useManualSync();
-  useStaleCheckInCleanup();
 
   return (
     <Screen

@@ -6,7 +6,6 @@ import { useInterval } from '../../../../shared/hooks/use-interval.hook';
 import { useDriverContext } from '../../../sync/context/driver.context';
 import { selectOutboxItems } from '../../../sync/store/outbox.slice';
 import { selectIsOffline } from '../../../sync/store/sync-status.slice';
-import type { SyncState } from '../../../sync/store/sync-store.interface';
 import type { IncidentReport } from '../../store/incident.selector';
 
 // No push announces an acknowledgement, so the open screen asks more often than the app's own poll.
@@ -58,13 +57,12 @@ export function useIncidentStatusViewModel(report: IncidentReport) {
   const { formatTime } = useFormatters();
   const { refreshSnapshot } = useDriverContext();
   const isOffline = useSelector(selectIsOffline);
-  const hasParkedItem = useSelector((state: SyncState) =>
-    selectOutboxItems(state).some(
-      ({ id, status }) =>
-        status === 'parked' &&
-        (id === report.id || report.photoIds.includes(id)),
-    ),
+  // Not `pendingPhotoIds`, which also lists a photo that the driver has discarded.
+  const unsentItems = useSelector(selectOutboxItems).filter(
+    ({ id }) => id === report.id || report.photoIds.includes(id),
   );
+  const hasParkedItem = unsentItems.some(item => item.status === 'parked');
+  const hasSendableItem = unsentItems.some(item => item.status !== 'parked');
   const isSent = report.state !== 'queued';
   useInterval(
     refreshSnapshot,
@@ -81,13 +79,13 @@ export function useIncidentStatusViewModel(report: IncidentReport) {
     { status: 'done', label: t('sync.savedOnPhone') },
     getLocationStep(t, report),
     getTimedStep(t('incident.status.dispatchNotified'), report.receivedAt),
-    getPhotoStep(t, report, isSent && !isOffline && !hasParkedItem),
+    getPhotoStep(t, report, isSent && !isOffline && hasSendableItem),
     getTimedStep(t('incident.state.acknowledged'), report.acknowledgedAt),
   ];
   return {
     steps,
     isSent,
     hasParkedItem,
-    isWaitingForSignal: isOffline && report.pendingPhotoIds.length > 0,
+    isWaitingForSignal: isOffline && hasSendableItem,
   };
 }

@@ -133,6 +133,12 @@ export function useReportDamageViewModel({
     },
     chooseVehicle({ id, plate }: IncidentDraft['vehicle']) {
       setVehicle({ id, plate });
+      if (draft) {
+        upsertIncidentDraft(context, {
+          vehicle: { id, plate },
+          type: draft.type,
+        });
+      }
       setWasVehicleStepShown(true);
       setStep({ name: 'type' });
     },

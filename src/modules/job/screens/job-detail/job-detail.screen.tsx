@@ -12,8 +12,8 @@ import {
 } from '../../../../shared/components';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
 import { useManualSync } from '../../../sync/hooks/use-manual-sync.hook';
-import { OfflineNotice } from '../../components/offline-notice.component';
 import { StartJobButton } from '../../components/start-job-button.component';
+import { SyncNotice } from '../../components/sync-notice.component';
 import { getStopProgress } from '../../utils/job-progress.util';
 import { CompleteJobButton } from './complete-job-button.component';
 import { useJobDetailViewModel } from './job-detail.view-model';
@@ -82,7 +82,7 @@ export function JobDetailScreen({
           {job.status === 'cancelled' ? (
             <Banner tone="bad" message={t('reasons.job_cancelled')} />
           ) : (
-            <OfflineNotice />
+            <SyncNotice />
           )}
           <JobSummary job={job} />
           <StopMap stops={mappedStops} onOpenStop={openStop} />

@@ -11,8 +11,8 @@ import {
 } from '../../../../shared/components';
 import type { StackScreenProps } from '../../../../shared/navigation/routes';
 import { CallDispatchButton } from '../../../sync/components/call-dispatch-button.component';
-import { OfflineNotice } from '../../components/offline-notice.component';
 import { StartJobButton } from '../../components/start-job-button.component';
+import { SyncNotice } from '../../components/sync-notice.component';
 import { AddressCard } from './address-card.component';
 import { ProofRow } from './proof-card.component';
 import { ProofEditor } from './proof-editor.component';
@@ -90,7 +90,7 @@ export function StopScreen({ navigation, route }: StackScreenProps<'Stop'>) {
           </Card>
         </>
       )}
-      <OfflineNotice />
+      <SyncNotice />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useBackInterceptor } from '../../../../shared/hooks/use-back-intercepto
 import { useSaveAction } from '../../../../shared/hooks/use-save-action.hook';
 import { usePhotoCapture } from '../../../photo/hooks/use-photo-capture.hook';
 import { useDriverContext } from '../../../sync/context/driver.context';
+import { useStaleCheckInCleanup } from '../../hooks/use-stale-check-in-cleanup.hook';
 import { discardCheckInDraft } from '../../services/check-in.service';
 import {
   findMissingAngles,
@@ -35,6 +36,9 @@ export function useCheckInViewModel() {
   const advanceStep = () => setStep(getNextStep(context.store.getState()));
   const photoCapture = usePhotoCapture(advanceStep);
   const leaveScreen = useBackInterceptor(goBack);
+  useStaleCheckInCleanup({
+    isPaused: photoCapture.isChecking || isClosingDraft,
+  });
 
   function openReview(): void {
     photoCapture.resetRefusals();
@@ -85,13 +89,17 @@ export function useCheckInViewModel() {
     setStep,
     photoCapture,
     isLeaveSheetOpen,
-    advanceStep,
     openReview,
     closeDraft,
     discardAndLeave,
     goBack,
     isScanning: !draft && !isClosingDraft,
     closeLeaveSheet: () => setIsLeaveSheetOpen(false),
+    /** Clears the step and refusal that an expired draft left behind. */
+    resetSteps() {
+      photoCapture.resetRefusals();
+      advanceStep();
+    },
     keepAndLeave() {
       setIsLeaveSheetOpen(false);
       leaveScreen();

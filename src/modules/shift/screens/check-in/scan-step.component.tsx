@@ -1,5 +1,5 @@
 import type { ShiftRefusal } from '@vanround/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../../shared/components';
@@ -47,24 +47,27 @@ function ScanRefusalPanel({
 export function ScanStep({ viewModel }: { viewModel: CheckInViewModel }) {
   const { t } = useTranslation();
   const context = useDriverContext<ShiftDraftsState>();
-  // The scanner reports a code on every frame.
-  const isLatchedRef = useRef(false);
+  // The scanner reports a code on every frame, so codes are ignored while this is set.
+  const currentScanRef = useRef<AbortController | null>(null);
   const [isChecking, setIsChecking] = useState(false);
   const [refusal, setRefusal] = useState<ShiftRefusal | null>(null);
 
+  useEffect(() => () => currentScanRef.current?.abort(), []);
+
   async function handleCode(qrCode: string): Promise<void> {
-    if (isLatchedRef.current) {
+    if (currentScanRef.current) {
       return;
     }
-    isLatchedRef.current = true;
+    const scan = new AbortController();
+    currentScanRef.current = scan;
     setIsChecking(true);
-    viewModel.advanceStep();
-    setRefusal(await beginCheckIn(context, qrCode));
+    viewModel.resetSteps();
+    setRefusal(await beginCheckIn(context, qrCode, scan.signal));
     setIsChecking(false);
   }
 
   function scanAgain(): void {
-    isLatchedRef.current = false;
+    currentScanRef.current = null;
     setRefusal(null);
   }
 
