@@ -54,7 +54,7 @@ export async function startPageServer(addCleanup: AddCleanup): Promise<string> {
   const api = await startApiServer({ databaseUrl, mediaDirectory, port: 0 });
   addCleanup(api.close);
   const database = openDatabase(databaseUrl, pino({ level: 'silent' }));
-  addCleanup(() => database.pool.end());
+  addCleanup(() => database.close());
 
   const config = createViteConfig('production', api.url);
   config.build = { ...config.build, outDir: path.join(runDirectory, 'page') };

@@ -36,7 +36,7 @@ export async function startSyncServer() {
     },
 
     async close() {
-      await database.pool.end();
+      await database.close();
       await server.close();
     },
   };
