@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useFormatters } from '../../../../shared/context/language.context';
 import { useInterval } from '../../../../shared/hooks/use-interval.hook';
 import { useDriverContext } from '../../../sync/context/driver.context';
 import { selectOutboxItems } from '../../../sync/store/outbox.slice';
 import { selectIsOffline } from '../../../sync/store/sync-status.slice';
+import type { SyncState } from '../../../sync/store/sync-store.interface';
 import type { IncidentReport } from '../../store/incident.selector';
 
 // No push announces an acknowledgement, so the open screen asks more often than the app's own poll.
@@ -58,8 +59,12 @@ export function useIncidentStatusViewModel(report: IncidentReport) {
   const { refreshSnapshot } = useDriverContext();
   const isOffline = useSelector(selectIsOffline);
   // Not `pendingPhotoIds`, which also lists a photo that the driver has discarded.
-  const unsentItems = useSelector(selectOutboxItems).filter(
-    ({ id }) => id === report.id || report.photoIds.includes(id),
+  const unsentItems = useSelector(
+    (state: SyncState) =>
+      selectOutboxItems(state).filter(
+        ({ id }) => id === report.id || report.photoIds.includes(id),
+      ),
+    shallowEqual,
   );
   const hasParkedItem = unsentItems.some(item => item.status === 'parked');
   const hasSendableItem = unsentItems.some(item => item.status !== 'parked');
